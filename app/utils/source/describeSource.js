@@ -1,0 +1,84 @@
+import { textAt } from "../bytes.js";
+import { Failure, failingAs, REASONS } from "../failures.js";
+import { embeddedProfile } from "../jpeg/profileChunks.js";
+import { readProfile } from "../jpeg/readProfile.js";
+import { ofKind, readFrame, readSegments } from "../jpeg/segments.js";
+import { reachesEnd } from "../jpeg/walk.js";
+import { MB } from "../units.js";
+import { CONTAINER_READERS } from "./containers.js";
+import { findingsOf } from "./findings.js";
+import { readJpegFindings } from "./jpegFindings.js";
+import { turnedSize } from "./orientation.js";
+import { sniffFormat } from "./sniffFormat.js";
+import { readTagsAsync } from "./tags.js";
+
+const MAX_MEGABYTES = 200;
+const MAX_MEGAPIXELS = 250;
+
+function readJpeg(bytes) {
+  const segments = readSegments(bytes);
+  const { width, height } = readFrame(segments);
+  // Samsung's panoramas go straight from the picture data to their trailer, with no end marker.
+  const hasSamsungTrailer = textAt(bytes, bytes.length - 4, 4) === "SEFT";
+  return {
+    ...readJpegFindings(bytes, segments),
+    width,
+    height,
+    isWhole: reachesEnd(segments) || hasSamsungTrailer,
+    profile: embeddedProfile(segments),
+    exifBlocks: ofKind(segments, "exif").map(({ offset, lengthBytes }) => ({
+      start: offset,
+      end: offset + lengthBytes,
+    })),
+  };
+}
+
+async function readContainer(bytes, format) {
+  const tags = await readTagsAsync(bytes);
+  const { profileBytes, ...container } = await failingAs(REASONS.truncated, () =>
+    CONTAINER_READERS[format](bytes, tags),
+  );
+  return { ...findingsOf(tags), ...container, profile: profileBytes && readProfile(profileBytes) };
+}
+
+/** Refuses a file from its length and first bytes, before it is read. Returns its format. */
+export function admitFile({ size, head }) {
+  if (size === 0) throw new Failure(REASONS.empty);
+  const format = sniffFormat(head);
+  if (!format) throw new Failure(REASONS.unsupported);
+  if (size > MAX_MEGABYTES * MB) {
+    throw new Failure(`The file is too large: the limit is ${MAX_MEGABYTES} MB`);
+  }
+  return format;
+}
+
+/**
+ * What an original is and holds, without decoding it. `width` and `height` are as displayed.
+ * `turn` is the Exif orientation that the stored pixels still need, and `exifBlocks` says where
+ * in the file it is stated.
+ */
+export async function describeSource(bytes, format) {
+  const file = format === "jpeg" ? readJpeg(bytes) : await readContainer(bytes, format);
+
+  if (file.width * file.height > MAX_MEGAPIXELS * 1e6) {
+    throw new Failure(
+      `The photo is too large: it has ${file.width} × ${file.height} px, ` +
+        `and the limit is ${MAX_MEGAPIXELS} megapixels`,
+    );
+  }
+  if (!file.isWhole) throw new Failure(REASONS.truncated);
+  if (!(file.width > 0 && file.height > 0)) throw new Failure(REASONS.unsupported);
+
+  const turn = file.isTurnedByContainer ? 1 : (file.orientation ?? 1);
+  return {
+    format,
+    ...turnedSize(file, turn),
+    orientation: file.orientation,
+    turn,
+    exifBlocks: (file.exifBlocks ?? []).map(({ start, end }) => ({ start, end })),
+    mayHaveAlpha: Boolean(file.mayHaveAlpha),
+    hasLocation: file.hasLocation,
+    hasCameraOrTime: file.hasCameraOrTime,
+    profile: file.profile ?? null,
+  };
+}
