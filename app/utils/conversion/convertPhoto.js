@@ -1,0 +1,61 @@
+import { textAt } from "../bytes.js";
+import { failingAs, REASONS } from "../failures.js";
+import { checkJpeg } from "../jpeg/checker.js";
+import { chooseProfile } from "../jpeg/chooseProfile.js";
+import { rebuildJpeg } from "../jpeg/rebuild.js";
+import { admitFile, describeSource } from "../source/describeSource.js";
+import { SNIFF_BYTES } from "../source/sniffFormat.js";
+import { findBestFit } from "./search.js";
+import { fitWithin, longEdgeOf, targetLongEdge } from "./sizing.js";
+
+const PREVIEW_EDGE = 288;
+const PREVIEW_QUALITY = 70;
+
+/** Step 1: what the original is, from its bytes. */
+export const readSource = (uri, files) =>
+  failingAs(REASONS.unreadable, async () => {
+    const file = await files.peekSource(uri, SNIFF_BYTES);
+    const format = admitFile(file);
+    return { uri, size: file.size, ...(await describeSource(await files.readSource(uri), format)) };
+  });
+
+/** Step 2: the one decode. */
+export const openImage = (source, preset, codec) =>
+  failingAs(REASONS.unsupported, () => codec.open(source, targetLongEdge(source, preset)));
+
+async function readBack(path, expectedSize, files) {
+  const stored = await files.readOutput(path).catch(() => null);
+  const check = checkJpeg(stored ?? new Uint8Array(), expectedSize);
+  if (!stored) check.problems = ["The finished file could not be read back."];
+  return { check, outputBytes: stored?.length ?? 0 };
+}
+
+/** Step 3: fit, rebuild, write, read back and check. Returns the finished item's fields. */
+export async function finishPhoto({ source, image, preset, name, files, onEncode }) {
+  const encode = ({ width, height }, quality) =>
+    failingAs(REASONS.notEncoded, async () => {
+      const { bytes, colorSpace } = await image.encode(width, height, quality);
+      onEncode();
+      return rebuildJpeg(bytes, chooseProfile(colorSpace, source.profile));
+    });
+
+  const fit = await findBestFit(image, preset.maxBytes, encode);
+  // Held in memory and small: a list of the finished files themselves would decode each in full.
+  const preview = await encode(fitWithin(image, PREVIEW_EDGE), PREVIEW_QUALITY);
+  const outputPath = await failingAs(REASONS.notWritten, () => files.writeOutput(name, fit.file));
+  const { check, outputBytes } = await readBack(outputPath, fit.size, files);
+
+  return {
+    outputPath,
+    outputName: name,
+    outputWidth: check.readWidth,
+    outputHeight: check.readHeight,
+    outputBytes,
+    finalQuality: fit.quality,
+    reducedEdgePx: fit.isReduced ? longEdgeOf(fit.size) : null,
+    targetMet: outputBytes <= (preset.maxBytes ?? Infinity),
+    previewUri: `data:image/jpeg;base64,${btoa(textAt(preview, 0, preview.length))}`,
+    check,
+    selected: check.status === "checked",
+  };
+}
