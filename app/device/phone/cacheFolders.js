@@ -1,0 +1,48 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+// The last three are where the Expo modules leave their copies and never delete them.
+const FOLDER_NAMES = {
+  outputs: "outputs",
+  scratch: "scratch",
+  encodes: "ImageManipulator",
+  pickedPhotos: "ImagePicker",
+  pickedDocuments: "DocumentPicker",
+};
+
+export const cacheFolder = (purpose) => new Directory(Paths.cache, FOLDER_NAMES[purpose]);
+
+// Clean-up never fails the work it follows: what stays behind goes at the next launch.
+export function deleteIfPossible(entry) {
+  try {
+    if (entry.exists) entry.delete();
+  } catch {}
+}
+
+export function purgeCacheFolders() {
+  for (const purpose of Object.keys(FOLDER_NAMES)) deleteIfPossible(cacheFolder(purpose));
+}
+
+/** Deletes a file only if it lies in the app's own cache, so an original is never touched. */
+export function deleteCachedCopy(uri) {
+  const file = new File(uri);
+  if (file.uri.startsWith(Paths.cache.uri.replace(/\/?$/, "/"))) deleteIfPossible(file);
+}
+
+export async function writeWholeOrNothing(file, content) {
+  try {
+    await file.write(content);
+  } catch (error) {
+    deleteIfPossible(file);
+    throw error;
+  }
+}
+
+export async function writeToCache(purpose, name, content) {
+  const folder = cacheFolder(purpose);
+  // The system may clear the cache at any time.
+  folder.create({ idempotent: true, intermediates: true });
+  // Escaped here: joining paths leaves characters such as "[" and "{" that are not valid in a URI.
+  const file = new File(folder.uri.replace(/\/?$/, `/${encodeURIComponent(name)}`));
+  await writeWholeOrNothing(file, content);
+  return file.uri;
+}

@@ -1,0 +1,47 @@
+import { File } from "expo-file-system";
+import { ImageManipulator } from "expo-image-manipulator";
+import { deleteCachedCopy } from "./cacheFolders";
+
+// Every function that returns an image returns a new handle, which the caller releases.
+
+async function render(context) {
+  try {
+    return await context.renderAsync();
+  } finally {
+    context.release();
+  }
+}
+
+/** Hands the image to `work`, and releases it however that ends. */
+export async function consuming(image, work) {
+  try {
+    return await work(image);
+  } finally {
+    image.release();
+  }
+}
+
+export const decodeWithin = (uri, edge) =>
+  render(ImageManipulator.manipulate(uri, { maxWidth: edge, maxHeight: edge }));
+
+/** Resizes in steps of at most 2:1, since Android's one bilinear step skips pixels beyond that. */
+export function resize(image, target) {
+  const context = ImageManipulator.manipulate(image);
+  let { width, height } = image;
+  do {
+    width = Math.max(target.width, Math.ceil(width / 2));
+    height = Math.max(target.height, Math.ceil(height / 2));
+    context.resize({ width, height });
+  } while (width > target.width || height > target.height);
+  return render(context);
+}
+
+/** The image as the bytes of a file, with no file left behind. */
+export async function saveAsBytes(image, options) {
+  const { uri } = await image.saveAsync(options);
+  try {
+    return await new File(uri).bytes();
+  } finally {
+    deleteCachedCopy(uri);
+  }
+}

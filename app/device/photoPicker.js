@@ -1,0 +1,32 @@
+import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
+import { Platform } from "react-native";
+import { cacheFolder, deleteIfPossible } from "./phone/cacheFolders";
+
+/** Android zeroes a photo's GPS values before it hands the file over. */
+export const pickerHidesLocation = Platform.OS === "android";
+
+// These give the original's bytes, with no permission prompt.
+const OPTIONS = {
+  mediaTypes: ["images"],
+  allowsMultipleSelection: true,
+  orderedSelection: true,
+  quality: 1,
+  preferredAssetRepresentationMode: "current",
+};
+
+async function picksFrom(launch) {
+  try {
+    const result = await launch();
+    return (result?.assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName }));
+  } catch (error) {
+    // One photo that cannot be loaded rejects the pick after the others were copied.
+    deleteIfPossible(cacheFolder("pickedPhotos"));
+    throw error;
+  }
+}
+
+/** Resolves to `{ uri, name }` for each photo, and to none if the pick is cancelled. */
+export const pickPhotos = () => picksFrom(() => launchImageLibraryAsync(OPTIONS));
+
+/** The photos of a pick during which Android destroyed the activity. It gives them once. */
+export const interruptedPick = () => picksFrom(getPendingResultAsync);
