@@ -1,0 +1,5 @@
+import { themedStyles } from "../theme";
+
+export default themedStyles(() => ({
+  button: { alignItems: "center", justifyContent: "center" },
+}));

@@ -1,0 +1,25 @@
+import { KeyboardAvoidingView, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import IconButton from "./IconButton";
+import Label from "./Label";
+import useStyles from "./Screen.styles";
+
+/** A title bar, the content, and a footer that stays in reach above the keyboard. */
+export default function Screen({ title, onBack, action, footer, isFullWidth, testID, children }) {
+  const styles = useStyles();
+  return (
+    <SafeAreaView role="main" testID={testID} style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.bar, !isFullWidth && styles.column]}>
+          {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+          <Label font="title" level={1} style={[styles.title, !onBack && styles.firstInBar]}>
+            {title}
+          </Label>
+          {action}
+        </View>
+        <View style={styles.fill}>{children}</View>
+        {footer && <View style={[styles.footer, styles.column]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}

@@ -1,0 +1,5 @@
+import { themedStyles } from "../theme";
+
+export default themedStyles(() => ({
+  stack: { gap: 8 },
+}));

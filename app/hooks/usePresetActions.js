@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import { exportBackupFile, importBackupFile } from "../device/backupFile";
+import { usePresetStore } from "../stores/presetStore";
+import { reasonFor } from "../utils/failures";
+import { BACKUP_FILE_NAME, readBackup, writeBackup } from "../utils/presets/backup";
+import useAction from "./useAction";
+
+const store = () => usePresetStore.getState();
+
+/** What can be done with presets outside the editor. */
+export default function usePresetActions() {
+  const navigation = useNavigation();
+  const { run, report, notice } = useAction();
+
+  async function restoreBuiltIns() {
+    await store().restoreBuiltIns();
+    return "The four built-in presets have their original values.";
+  }
+
+  async function importBackup() {
+    try {
+      const incoming = await importBackupFile(readBackup);
+      if (incoming) navigation.navigate("ImportResult", { counts: await store().merge(incoming) });
+    } catch (error) {
+      navigation.navigate("ImportResult", {
+        error: reasonFor(error, "The file could not be read."),
+      });
+    }
+  }
+
+  const exportBackup = () =>
+    exportBackupFile(BACKUP_FILE_NAME, writeBackup(store().presets, Date.now()));
+
+  return {
+    // Not one at a time: a second tap on another preset must count.
+    selectPreset: (id) => report(() => store().select(id)),
+    createPreset: () => navigation.navigate("PresetEditor"),
+    removePreset: (id) =>
+      run(() =>
+        store()
+          .remove(id)
+          .then(() => "Preset deleted."),
+      ),
+    restoreBuiltIns: () => run(restoreBuiltIns),
+    exportBackup: () => run(exportBackup, "The backup could not be exported."),
+    importBackup: () => run(importBackup),
+    notice,
+  };
+}

@@ -1,0 +1,55 @@
+import { usePreventRemove } from "@react-navigation/native";
+import { useEffect } from "react";
+import { View } from "react-native";
+import Button from "../components/Button";
+import Label from "../components/Label";
+import ProgressBar from "../components/ProgressBar";
+import Screen from "../components/Screen";
+import ScrollBody from "../components/ScrollBody";
+import useAnnouncement from "../hooks/useAnnouncement";
+import { isRunning, useJobStore } from "../stores/jobStore";
+import { displayName } from "../utils/conversion/jobItem";
+import { describeLimits } from "../utils/presets/limits";
+import useStyles from "./ProcessingScreen.styles";
+
+export default function ProcessingScreen({ navigation }) {
+  const styles = useStyles();
+  const { job, currentIndex, photoProgress, isCancelling, cancel } = useJobStore();
+  const isConverting = isRunning({ job });
+  const position = `${currentIndex + 1} of ${job.items.length}`;
+  const announced = useAnnouncement(`Photo ${position}`);
+
+  // Back acts as Cancel, so the finished photos are not left behind.
+  usePreventRemove(isConverting, cancel);
+
+  useEffect(() => {
+    if (!isConverting) navigation.replace("Results");
+  }, [isConverting, navigation]);
+
+  const footer = (
+    <Button
+      label={isCancelling ? "Stopping after this photo…" : "Cancel"}
+      isWorking={isCancelling}
+      onPress={cancel}
+    />
+  );
+
+  return (
+    <Screen title="Processing" footer={footer}>
+      <ScrollBody isCentered>
+        <View style={styles.card}>
+          <Label {...announced} font="display" style={styles.position}>
+            {position}
+          </Label>
+          <ProgressBar label="Current photo" fraction={photoProgress} />
+          <Label font="label" style={styles.centered}>
+            {displayName(job.items[currentIndex])}
+          </Label>
+        </View>
+        <Label font="detail" tone="muted" style={styles.centered}>
+          {`${job.presetSnapshot.name} (${describeLimits(job.presetSnapshot)})\nKeep the app open until it finishes.`}
+        </Label>
+      </ScrollBody>
+    </Screen>
+  );
+}
