@@ -1,0 +1,70 @@
+// Judges finished files with ExifTool and libvips, which share no code with the app.
+import { execFile } from "node:child_process";
+import fs from "node:fs";
+import path from "node:path";
+import { promisify } from "node:util";
+
+const run = (command, args) => promisify(execFile)(command, args, { maxBuffer: 2 ** 26 });
+
+const HARMLESS_GROUP =
+  /^(SourceFile$|ExifTool:ExifToolVersion|System:|JFIF:|ICC|Adobe:|Composite:(ImageSize|Megapixels))/;
+const STRUCTURE_TAG =
+  /^File:(FileType|FileTypeExtension|MIMEType|ImageWidth|ImageHeight|EncodingProcess|BitsPerSample|ColorComponents|YCbCrSubSampling)$/;
+const DEVICE_OR_THUMBNAIL = /MakeAndModel|Thumbnail/;
+
+export async function exifToolTags(file) {
+  const { stdout } = await run("exiftool", ["-json", "-a", "-u", "-G1", file]);
+  return JSON.parse(stdout)[0];
+}
+
+/** Everything in a file that is not JFIF, a profile or image data. */
+export async function metadataIn(file) {
+  const names = Object.keys(await exifToolTags(file)).filter(
+    (name) =>
+      DEVICE_OR_THUMBNAIL.test(name) || !(HARMLESS_GROUP.test(name) || STRUCTURE_TAG.test(name)),
+  );
+  const { stdout: structure } = await run("exiftool", ["-v3", "-scanForXMP", "-ee", file]);
+  const blocks = structure.match(/^JPEG (APP\d+|COM)|trailer/gim) ?? [];
+  const extraBlocks = blocks.join() === "JPEG APP0,JPEG APP2" ? [] : [`blocks: ${blocks}`];
+  const bytes = fs.readFileSync(file);
+  const isCutAtEnd =
+    bytes.indexOf(Buffer.from([0xff, 0xd9]), bytes.lastIndexOf(Buffer.from([0xff, 0xda]))) ===
+    bytes.length - 2;
+  return [...names, ...extraBlocks, ...(isCutAtEnd ? [] : ["bytes after EOI"])];
+}
+
+const SIDE = 16;
+const MIDDLE_SIDE = 256;
+
+// Upright, in sRGB, on white, and averaged down to 16 × 16.
+async function miniature(file, scratchFolder) {
+  const step = (name) => path.join(scratchFolder, name);
+  const size = ["--height", `${MIDDLE_SIDE}`, "--size", "force"];
+  const { stdout: header } = await run("vipsheader", ["-a", file]);
+  const toSrgb =
+    header.includes("icc-profile-data") || /cmyk/.test(header) ? ["--export-profile", "srgb"] : [];
+  await run("vips", ["thumbnail", file, step("small.v"), `${MIDDLE_SIDE}`, ...size, ...toSrgb]);
+  await run("vips", ["colourspace", step("small.v"), step("srgb.v"), "srgb"]);
+  await run("vips", ["rawsave", step("srgb.v"), step("pixels.raw")]);
+
+  const pixels = fs.readFileSync(step("pixels.raw"));
+  const bands = pixels.length / MIDDLE_SIDE ** 2;
+  const block = MIDDLE_SIDE / SIDE;
+  const means = new Float64Array(SIDE * SIDE * 3);
+  for (let pixel = 0; pixel < MIDDLE_SIDE ** 2; pixel += 1) {
+    const cell =
+      Math.floor(pixel / MIDDLE_SIDE / block) * SIDE + Math.floor((pixel % MIDDLE_SIDE) / block);
+    const opacity = bands === 4 ? pixels[pixel * bands + 3] / 255 : 1;
+    for (let band = 0; band < 3; band += 1) {
+      means[cell * 3 + band] += (255 - (255 - pixels[pixel * bands + band]) * opacity) / block ** 2;
+    }
+  }
+  return means;
+}
+
+/** The mean difference between two pictures' miniatures, from 0 to 255. */
+export async function pictureDifference(original, finished, scratchFolder) {
+  const a = await miniature(original, scratchFolder);
+  const b = await miniature(finished, scratchFolder);
+  return a.reduce((total, value, index) => total + Math.abs(value - b[index]), 0) / a.length;
+}
