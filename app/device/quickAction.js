@@ -5,15 +5,15 @@ import { Platform } from "react-native";
 const ACTION = { id: "resize-photos", title: "Resize photos" };
 
 // The package never clears the action that launched the app.
-let isLaunchActionPending = QuickActions.initial?.id === ACTION.id;
+let isLaunchActionUsed = false;
 
 /** Calls `listener` for each use of the quick action, a cold start too. Returns the unsubscriber. */
 export function onQuickAction(listener) {
   // A launcher that takes no shortcuts leaves the app without one, and nothing else.
   if (Platform.OS === "android") QuickActions.setItems([ACTION]).catch(() => {});
 
-  if (isLaunchActionPending) {
-    isLaunchActionPending = false;
+  if (!isLaunchActionUsed && QuickActions.initial?.id === ACTION.id) {
+    isLaunchActionUsed = true;
     listener();
   }
   const subscription = QuickActions.addListener(({ id }) => id === ACTION.id && listener());

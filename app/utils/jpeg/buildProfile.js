@@ -57,12 +57,11 @@ function assembleProfile(tags) {
 }
 
 /** A profile of about 450 bytes that describes a color space and names no device. */
-export const buildProfile = ({ name = "Custom RGB", primaries, curves }, extraTags = []) =>
+export const buildProfile = ({ name = "Custom RGB", primaries, curves }) =>
   assembleProfile([
     ["desc", textTag(name)],
     ["cprt", textTag("CC0")],
     ["wtpt", xyzTag(D50)],
     ...PRIMARY_TAGS.map((tag, index) => [tag, xyzTag(primaries.slice(3 * index, 3 * index + 3))]),
     ...CURVE_TAGS.map((tag, index) => [tag, curveTag(curves[index])]),
-    ...extraTags,
   ]);

@@ -6,9 +6,10 @@ import { ofKind, readFrame, readSegments } from "../jpeg/segments.js";
 import { reachesEnd } from "../jpeg/walk.js";
 import { MB } from "../units.js";
 import { CONTAINER_READERS } from "./containers.js";
-import { findingsOf } from "./findings.js";
+import { combinedFindings, findingsOf } from "./findings.js";
 import { readJpegFindings } from "./jpegFindings.js";
 import { turnedSize } from "./orientation.js";
+import { tagsInPngText } from "./pngText.js";
 import { sniffFormat } from "./sniffFormat.js";
 import { readTagsAsync } from "./tags.js";
 
@@ -38,7 +39,8 @@ async function readContainer(bytes, format) {
   const { profileBytes, ...container } = await failingAs(REASONS.truncated, () =>
     CONTAINER_READERS[format](bytes, tags),
   );
-  return { ...findingsOf(tags), ...container, profile: profileBytes && readProfile(profileBytes) };
+  const findings = combinedFindings([tags, ...tagsInPngText(tags)].map(findingsOf));
+  return { ...findings, ...container, profile: profileBytes && readProfile(profileBytes) };
 }
 
 /** Refuses a file from its length and first bytes, before it is read. Returns its format. */

@@ -79,7 +79,8 @@ const isFilledIn = (tag) => /[^\s\x000:/-]/.test(tag?.description ?? "");
 export function findingsOf({ exif = {}, xmp = {}, iptc = {}, png = {} }) {
   const tags = [
     ...Object.entries(exif),
-    ...Object.entries(png),
+    // ImageMagick also writes single tags as text, as in "exif:GPSLatitude".
+    ...Object.entries(png).map(([name, tag]) => [name.replace(/^\w+:/, ""), tag]),
     ...[xmp, iptc].flatMap((group) =>
       Object.entries(group).flatMap(([name, tag]) => [...leafTags(tag, name)]),
     ),
@@ -96,3 +97,10 @@ export function findingsOf({ exif = {}, xmp = {}, iptc = {}, png = {} }) {
       Number.isInteger(orientation) && orientation >= 1 && orientation <= 8 ? orientation : null,
   };
 }
+
+/** The findings of several blocks as one. The first orientation counts. */
+export const combinedFindings = (list) => ({
+  hasLocation: list.some(({ hasLocation }) => hasLocation),
+  hasCameraOrTime: list.some(({ hasCameraOrTime }) => hasCameraOrTime),
+  orientation: list.find(({ orientation }) => orientation)?.orientation ?? null,
+});

@@ -1,7 +1,7 @@
 import { textAt } from "../bytes.js";
 import { ofKind, readSegments, wrapAsJpeg } from "../jpeg/segments.js";
 import { segmentBytes } from "../jpeg/walk.js";
-import { findingsOf, XMP_HINTS } from "./findings.js";
+import { combinedFindings, findingsOf, XMP_HINTS } from "./findings.js";
 import { readTags } from "./tags.js";
 
 // Cameras of the 1990s wrote their data as text into APP12.
@@ -9,15 +9,17 @@ const PICTURE_INFO = /\[(picture|camera) info\]|TimeDate=/;
 
 const textOf = ({ payload }) => textAt(payload, 0, payload.length);
 
-function addFindings(found, bytes, segments) {
+function findingsIn(bytes, segments) {
+  const isCameraInfo = (segment) =>
+    segment.kind === "cameraInfo" ||
+    (segment.marker === "APP12" && PICTURE_INFO.test(textOf(segment)));
+  let found = combinedFindings([{ hasCameraOrTime: segments.some(isCameraInfo) }]);
+
   // ExifReader stops at the first scan and reads one block of a kind, so each block is handed to
   // it in a file of its own.
   const read = (block) => {
     const file = wrapAsJpeg(block.map((segment) => segmentBytes(bytes, segment)));
-    const { hasLocation, hasCameraOrTime, orientation } = findingsOf(readTags(file));
-    found.hasLocation ||= hasLocation;
-    found.hasCameraOrTime ||= hasCameraOrTime;
-    found.orientation ??= orientation;
+    found = combinedFindings([found, findingsOf(readTags(file))]);
   };
   const couldAddFinding = (segment) =>
     Object.entries(XMP_HINTS).some(([name, hint]) => !found[name] && hint.test(textOf(segment)));
@@ -29,22 +31,17 @@ function addFindings(found, bytes, segments) {
 
   const extendedXmp = ofKind(segments, "extendedXmp");
   if (extendedXmp.some(couldAddFinding)) read([...xmp.slice(0, 1), ...extendedXmp]);
-
-  found.hasCameraOrTime ||= segments.some(
-    (segment) =>
-      segment.kind === "cameraInfo" ||
-      (segment.marker === "APP12" && PICTURE_INFO.test(textOf(segment))),
-  );
+  return found;
 }
 
 /** Location, camera or time data, and orientation, wherever in a JPEG their blocks stand. */
 export function readJpegFindings(bytes, segments) {
-  const found = { hasLocation: false, hasCameraOrTime: false, orientation: null };
-  addFindings(found, bytes, segments);
-  const { orientation } = found;
-
-  // A second picture after the end has metadata of its own; its orientation is not the file's.
+  const found = findingsIn(bytes, segments);
   const trailer = ofKind(segments, "trailer")[0]?.payload;
-  if (trailer) addFindings(found, trailer, readSegments(trailer));
-  return { ...found, orientation };
+  if (!trailer) return found;
+  // A second picture after the end has metadata of its own; its orientation is not the file's.
+  return combinedFindings([
+    found,
+    { ...findingsIn(trailer, readSegments(trailer)), orientation: null },
+  ]);
 }

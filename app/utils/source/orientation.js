@@ -11,7 +11,7 @@ const ORIENTATIONS = {
 };
 
 export const describeOrientation = (orientation) =>
-  orientation ? `${ORIENTATIONS[orientation].words} (tag ${orientation})` : "No tag";
+  orientation ? `${ORIENTATIONS[orientation].words} (${orientation})` : "No tag";
 
 export const axesOf = (orientation) => ORIENTATIONS[orientation].axes;
 

@@ -1,4 +1,5 @@
-// Builds and edits JPEG bytes without the app's own walk, so that tests do not share its mistakes.
+// Builds and edits JPEG and PNG bytes without the app's code, so tests do not share its mistakes.
+import { crc32 } from "node:zlib";
 
 const asBytes = (part) =>
   typeof part === "string" ? Buffer.from(part, "latin1") : Buffer.from(part);
@@ -65,3 +66,12 @@ export function iptc(dataset, text) {
   const record = join([0x1c, 2, dataset, 0, text.length], text, text.length % 2 ? [] : [0]);
   return segment(0xed, "Photoshop 3.0\x008BIM", [4, 4, 0, 0, 0, 0, 0, 5 + text.length], record);
 }
+
+export function pngChunk(type, data) {
+  const chunk = join([0, 0, 0, 0], type, data, [0, 0, 0, 0]);
+  chunk.writeUInt32BE(data.length);
+  chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
+  return chunk;
+}
+
+export const PNG_HEADER_END = 33;

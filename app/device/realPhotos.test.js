@@ -1,0 +1,58 @@
+import fs from "node:fs";
+import path from "node:path";
+import { phone } from "../../testing/fakes/phone";
+import { convertOnPhone, expectNothingLeftBut, outputOf } from "../../testing/phoneJob";
+import {
+  faultsOf,
+  isHdr,
+  mustBeRefused,
+  NO_PHOTOS,
+  PHOTOS_DIR,
+  PRESETS_TO_RUN,
+  realPhotos,
+} from "../../testing/realPhotos";
+import { REASONS } from "../utils/failures";
+
+const shownFor = (item) => ({
+  width: item.outputWidth,
+  height: item.outputHeight,
+  bytes: item.outputBytes,
+  reducedEdgePx: item.reducedEdgePx,
+  targetMet: item.targetMet,
+  profile: item.check.profileName,
+  before: {
+    format: item.sourceFormat,
+    profile: item.sourceProfile,
+    hasLocation: item.sourceHadLocation,
+    hasCameraOrTime: item.sourceHadCameraOrTime,
+    orientation: item.sourceOrientation,
+  },
+});
+
+async function expectRightResult(photo, preset) {
+  const bytes = fs.readFileSync(path.join(PHOTOS_DIR, photo.file));
+  const [item] = await convertOnPhone(preset, [{ name: photo.file, bytes }]);
+  expectNothingLeftBut([item]);
+  // The fakes hand HDR pixels back, which is the worst that a phone can do.
+  if (mustBeRefused(photo) || isHdr(photo)) {
+    expect(item.error).toBe(mustBeRefused(photo) ? REASONS.unsupported : REASONS.hdr);
+    return;
+  }
+  expect(item).toMatchObject({ error: null, selected: true, check: { status: "checked" } });
+
+  const decodes = phone.decodes.filter(({ uri }) => uri === item.sourceUri);
+  expect(decodes).toHaveLength(1);
+  const [{ width, height }] = decodes;
+  expect(width * height).toBeLessThanOrEqual(50e6);
+  expect(Math.max(width, height)).toBeLessThanOrEqual(2 * (preset.maxLongEdgePx ?? Infinity));
+
+  const platform = { hidesGps: phone.isAndroid };
+  expect(await faultsOf(photo, preset, shownFor(item), outputOf(item), platform)).toEqual([]);
+}
+
+if (!PHOTOS_DIR) test.skip(`real photos are skipped: ${NO_PHOTOS}`, () => {});
+
+for (const preset of PRESETS_TO_RUN) {
+  for (const photo of realPhotos())
+    test(`${preset.name}: ${photo.file}`, () => expectRightResult(photo, preset));
+}

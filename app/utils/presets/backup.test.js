@@ -1,0 +1,113 @@
+import fs from "node:fs";
+import { mergePresets, readBackup, writeBackup } from "./backup.js";
+import { BUILT_IN_PRESETS } from "./builtIns.js";
+import { inDisplayOrder, withBuiltInsRestored, withSaved } from "./presetList.js";
+
+const RELEASED = fs.readFileSync("testing/released/backup-v1.json", "utf8");
+const { presets: RELEASED_PRESETS } = JSON.parse(RELEASED);
+const [, EDITED_EMAIL, VISA] = RELEASED_PRESETS;
+const EMAIL = BUILT_IN_PRESETS[3];
+
+const read = (content) =>
+  readBackup({ size: Buffer.byteLength(content), bytes: async () => Buffer.from(content) });
+const backupOf = (...presets) => JSON.stringify({ formatVersion: 1, presets });
+const reversedKeys = (_, value) =>
+  value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+
+test.each([
+  ["as released", RELEASED],
+  ["with a BOM and CRLF", `\ufeff${RELEASED.replaceAll("\n", "\r\n")}`],
+  ["with its keys in another order", JSON.stringify(JSON.parse(RELEASED), reversedKeys)],
+  ["with unknown keys", RELEASED.replaceAll("{", '{"note": "x", "sortOrder": 9, "__proto__": {},')],
+  ["with its nulls left out", RELEASED.replace(/"\w+": null,/g, "")],
+])("a version 1 backup opens whole %s", async (_, text) => {
+  expect(await read(text)).toEqual(RELEASED_PRESETS);
+});
+
+test("an export has the documented shape, without sortOrder", () => {
+  const presets = RELEASED_PRESETS.map((preset, sortOrder) => ({ ...preset, sortOrder }));
+  expect(writeBackup(presets, Date.parse("2027-01-06T09:30:00Z"))).toBe(RELEASED.trim());
+});
+
+test.each([
+  ["", /empty/],
+  [RELEASED.slice(0, -20), /not valid JSON/],
+  [Buffer.from(RELEASED.replace("签证", ""), "latin1"), /UTF-8/],
+  [RELEASED.padEnd(1024 * 1024 + 1), /at most 1 MB/],
+  ["null", /no formatVersion/],
+  ['{"formatVersion": 2, "presets": []}', /version 2/],
+  ['{"formatVersion": 1}', /no list of presets/],
+  [backupOf(VISA, null), /Preset 2 .*not an object/],
+  [backupOf({ ...VISA, id: undefined }), /Visa.*id is missing/],
+  [backupOf({ ...VISA, name: " " }), /name/],
+  [backupOf({ ...VISA, maxBytes: "245760" }), /file size/],
+  [backupOf({ ...VISA, maxLongEdgePx: 100 }), /long edge/],
+  [backupOf({ ...VISA, maxBytes: null }), /at least one limit/],
+  [backupOf({ ...VISA, updatedAt: "2027-01-06T09:00:00" }), /time zone/],
+  [backupOf({ ...VISA, updatedAt: "2027-13-06T09:00:00Z" }), /updatedAt/],
+])("malformed file %# is rejected with its cause", async (content, cause) => {
+  await expect(read(content)).rejects.toThrow(cause);
+});
+
+test("a merge adds the unknown, updates the newer and skips the rest, once", () => {
+  const first = mergePresets(BUILT_IN_PRESETS, RELEASED_PRESETS);
+  expect(first).toMatchObject({ added: 1, updated: 1, skipped: 1 });
+  expect(first.presets.slice(3)).toEqual([
+    { ...EDITED_EMAIL, sortOrder: 3 },
+    { ...VISA, sortOrder: 4 },
+  ]);
+  expect(mergePresets(first.presets, RELEASED_PRESETS)).toEqual({
+    presets: first.presets,
+    added: 0,
+    updated: 0,
+    skipped: 3,
+  });
+});
+
+test.each([
+  ["2027-01-06T10:30:00+02:00", 0],
+  ["2027-01-06T10:00:00+01:00", 0],
+  ["2027-01-06T04:30:00-05:00", 1],
+])("%s is compared with 09:00 UTC as an instant", (updatedAt, updated) => {
+  expect(mergePresets([VISA], [{ ...VISA, updatedAt }]).updated).toBe(updated);
+});
+
+test("a built-in is matched by its key and keeps this device's id", () => {
+  const { presets, updated } = mergePresets(BUILT_IN_PRESETS, [
+    { ...EDITED_EMAIL, id: "other-device" },
+  ]);
+  expect([updated, presets.length, presets[3].id, presets[3].name]).toEqual([
+    1,
+    4,
+    EMAIL.id,
+    "Email, small",
+  ]);
+});
+
+test("a fresh install's built-in never beats an edit, however old", () => {
+  const edited = withSaved(BUILT_IN_PRESETS, EMAIL.id, { name: "Mine" }, Date.parse("2001-01-01"));
+  expect(mergePresets(edited, BUILT_IN_PRESETS).presets).toEqual(edited);
+  expect(mergePresets(BUILT_IN_PRESETS, edited).presets).toEqual(edited);
+});
+
+test("an edit beats the version it replaced, even from a clock that ran ahead", () => {
+  const fromFuture = [{ ...VISA, updatedAt: "2090-01-01T00:00:00Z" }];
+  const edited = withSaved(fromFuture, VISA.id, { name: "Mine" }, Date.parse("2027-01-06"));
+  expect(mergePresets(edited, fromFuture).presets[0].name).toBe("Mine");
+});
+
+test("a deleted built-in comes back in its place", () => {
+  const { presets } = mergePresets(
+    [{ ...VISA, sortOrder: 0 }, EMAIL],
+    RELEASED_PRESETS.slice(0, 1),
+  );
+  expect(inDisplayOrder(presets).map(({ name }) => name)).toEqual([
+    "Job application",
+    "Email",
+    VISA.name,
+  ]);
+});
+
+test("restoring resets the built-ins and leaves the user's presets alone", () => {
+  expect(withBuiltInsRestored([EDITED_EMAIL, VISA])).toEqual([...BUILT_IN_PRESETS, VISA]);
+});

@@ -1,0 +1,75 @@
+// A bitmap is `{ data (RGBA), width, height, hasAlpha, profile, hasGainMap }`.
+import sharp from "sharp";
+import { hdrProfile, vipsProfile } from "../profiles.js";
+import { phone } from "./phone.js";
+
+const OPTIONS = { limitInputPixels: false, failOn: "none" };
+
+async function heicPixels(bytes) {
+  const { default: libheif } = await import("libheif-js/wasm-bundle.js");
+  const decoder = new libheif.HeifDecoder();
+  const images = decoder.decode(bytes);
+  const [image] = images;
+  const raw = { width: image.get_width(), height: image.get_height(), channels: 4 };
+  const data = Buffer.alloc(raw.width * raw.height * 4);
+  await new Promise((resolve, reject) =>
+    image.display({ data }, (done) => (done ? resolve() : reject())),
+  );
+  images.forEach((each) => each.free());
+  libheif.heif_context_free(decoder.decoder);
+  return sharp(data, { ...OPTIONS, raw });
+}
+
+// sharp reads no BMP; this covers the uncompressed 24-bit kind.
+function bmpPixels(bytes) {
+  const [start, width, height] = [10, 18, 22].map((at) => bytes.readUInt32LE(at));
+  const stride = (3 * width + 3) & ~3;
+  const rows = Array.from({ length: height }, (_, y) =>
+    bytes.subarray(start + y * stride).subarray(0, 3 * width),
+  );
+  // Reversing the bytes turns bottom-up BGR into top-down RGB, mirrored.
+  return sharp(Buffer.concat(rows).reverse(), { raw: { width, height, channels: 3 } }).flop();
+}
+
+async function load(bytes) {
+  if (bytes.toString("latin1", 0, 2) === "BM") return { image: bmpPixels(bytes) };
+  const { icc, hasAlpha, compression } = await sharp(bytes, OPTIONS).metadata();
+  if (compression === "hevc") {
+    const transfer = bytes[bytes.indexOf("colrnclx") + 11];
+    const isHdr = bytes.includes("colrnclx") && transfer >= 16;
+    return {
+      image: await heicPixels(bytes),
+      hasAlpha,
+      profile: isHdr ? await hdrProfile(transfer) : icc,
+    };
+  }
+  const isMatrixRgb = icc?.includes("rXYZ");
+  // Android keeps the source's RGB space. iOS converts to a range of its choice: here P3 or sRGB.
+  if (isMatrixRgb && (phone.isAndroid || icc.includes("cicp"))) {
+    return {
+      image: sharp(bytes, { ...OPTIONS, ignoreIcc: true }).autoOrient(),
+      hasAlpha,
+      profile: icc,
+    };
+  }
+  const image = sharp(bytes, OPTIONS).autoOrient();
+  if (!isMatrixRgb || icc.toString("latin1").replaceAll("\0", "").includes("sRGB"))
+    return { image, hasAlpha };
+  return { image: image.withIccProfile("p3"), hasAlpha, profile: await vipsProfile("p3") };
+}
+
+/** Decodes upright, downsampled into the bounds with edges that can be a pixel short. */
+export async function decodeBitmap(bytes, { maxWidth = Infinity, maxHeight = Infinity } = {}) {
+  const { image, hasAlpha, profile } = await load(bytes);
+  const full = (await image.metadata()).autoOrient;
+  const scale = Math.min(1, maxWidth / full.width, maxHeight / full.height);
+  // An edge that comes out as 0 throws here.
+  const [width, height] = [full.width, full.height].map((edge) => Math.floor(edge * scale + 1e-6));
+  const data = await image
+    .resize(width, height, { fit: "fill" })
+    .toColorspace("srgb")
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
+  return { data, width, height, hasAlpha, profile, hasGainMap: bytes.includes("MPF\0") };
+}

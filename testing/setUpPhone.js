@@ -1,0 +1,35 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform, TurboModuleRegistry } from "react-native";
+import "react-native-gesture-handler/jestSetup";
+import { useJobStore } from "../app/stores/jobStore";
+import { usePresetStore } from "../app/stores/presetStore";
+import { discardPhone, phone, resetPhone } from "./fakes/phone";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// Node has these and Hermes does not.
+for (const name of ["CompressionStream", "DecompressionStream", "DOMParser", "crypto"])
+  delete globalThis[name];
+delete Intl.Segmenter;
+for (const name of ["toSorted", "toReversed"]) delete Array.prototype[name];
+
+const { get: getNativeModule } = TurboModuleRegistry;
+jest
+  .spyOn(TurboModuleRegistry, "get")
+  .mockImplementation((name) =>
+    name === "RNShare" ? phone.hasMultiShare || null : getNativeModule(name),
+  );
+
+beforeEach(async () => {
+  resetPhone(Platform.OS);
+  await AsyncStorage.clear();
+  for (const store of [useJobStore, usePresetStore]) store.setState(store.getInitialState());
+});
+
+afterAll(discardPhone);
