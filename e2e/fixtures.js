@@ -2,10 +2,21 @@ import { expect, test as base } from "@playwright/test";
 import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import { AppDriver } from "./driver.js";
+import { serveBuild } from "./serveBuild.js";
 
 export { expect };
 
 export const test = base.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await serveBuild();
+      await provide(server);
+      server.close();
+    },
+    { scope: "worker" },
+  ],
+  baseURL: ({ server }, provide) => provide(server.url),
+
   /** The app. Every test also proves that it throws nothing and stays within its own origin. */
   async app({ page, baseURL }, provide) {
     const faults = [];

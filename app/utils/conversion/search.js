@@ -5,6 +5,7 @@ const MIN_QUALITY = 10;
 const MAX_QUALITY = 90;
 // With the preview, that makes at most 20 for a photo.
 const MAX_ENCODES = 19;
+const GUESSES_PER_SIZE = 4;
 
 const middleOf = (low, high) => (low + high) >> 1;
 const bisectionsFor = (low, high) => Math.ceil(Math.log2(high - low + 2));
@@ -13,8 +14,8 @@ const bisectionsFor = (low, high) => Math.ceil(Math.log2(high - low + 2));
  * Finds the highest quality that fits `maxBytes`, on the first step of the shrink ladder where one
  * does, or else the smallest attempt. Returns `{ size, quality, file, isReduced }`.
  *
- * Only measured files narrow the search. It follows predictions while plain bisection could still
- * finish within MAX_ENCODES, and bisects from then on.
+ * Only measured files narrow the search. It follows predictions, and bisects instead once they
+ * keep missing at one size, or once only bisection could still finish within MAX_ENCODES.
  */
 export async function findBestFit(fullSize, maxBytes, encode) {
   const limit = maxBytes ?? Infinity;
@@ -39,7 +40,11 @@ export async function findBestFit(fullSize, maxBytes, encode) {
       : bisectionsFor(firstOpenStep, lastOpenStep) + bisectionsFor(MIN_QUALITY + 1, MAX_QUALITY);
     if (stillNeeded === 0) return null;
 
-    if (measurements.length + stillNeeded >= MAX_ENCODES) {
+    const isStalling =
+      isStepSettled &&
+      ceilings[best.step] < MAX_QUALITY &&
+      measurements.filter(({ step }) => step === best.step).length >= GUESSES_PER_SIZE;
+    if (isStalling || measurements.length + stillNeeded >= MAX_ENCODES) {
       return isStepSettled
         ? { step: best.step, quality: middleOf(...openQualities(best.step)) }
         : { step: middleOf(firstOpenStep, lastOpenStep), quality: MIN_QUALITY };
@@ -50,7 +55,8 @@ export async function findBestFit(fullSize, maxBytes, encode) {
     let step = firstOpenStep;
     while (step < lastOpenStep && !shouldFit(step, MIN_QUALITY)) step += 1;
     let [lowest, quality] = openQualities(step);
-    while (quality > lowest && !shouldFit(step, quality)) quality -= 1;
+    // The nearest quality, not the one below: both neighbors of the limit must be measured anyway.
+    while (quality > lowest && !shouldFit(step, quality - 0.5)) quality -= 1;
     return { step, quality };
   }
 
@@ -59,7 +65,7 @@ export async function findBestFit(fullSize, maxBytes, encode) {
     if (!candidate) break;
     const { step, quality } = candidate;
     const file = await encode(ladder[step], quality);
-    measurements.push({ pixels: pixelsOf(ladder[step]), quality, bytes: file.length });
+    measurements.push({ step, pixels: pixelsOf(ladder[step]), quality, bytes: file.length });
     latest = { step, quality, file };
 
     if (file.length <= limit) best = latest;
