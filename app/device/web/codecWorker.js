@@ -17,7 +17,7 @@ function paintOnWhite(picture, { width, height }, turn = 1) {
   context.setTransform(...axesOf(turn), width / 2, height / 2);
   const stored = turnedSize({ width, height }, turn);
   context.drawImage(picture, -stored.width / 2, -stored.height / 2, stored.width, stored.height);
-  // A canvas draws late; reading a pixel makes it draw now, while earlier photos are encoded.
+  // A canvas draws late; reading a pixel makes it draw now, so that the source can be freed.
   context.getImageData(0, 0, 1, 1);
   return canvas;
 }

@@ -19,9 +19,29 @@ export const readSource = (uri, files) =>
     return { uri, size: file.size, ...(await describeSource(await files.readSource(uri), format)) };
   });
 
-/** Step 2: the one decode. */
-export const openImage = (source, preset, codec) =>
-  failingAs(REASONS.unsupported, () => codec.open(source, targetLongEdge(source, preset)));
+/**
+ * Step 2: decode once, and find the rebuilt file that fits. Nothing is stored yet.
+ * `beforeEncode` may throw to stop early.
+ */
+export async function fitPhoto({ source, preset, codec, beforeEncode }) {
+  const image = await failingAs(REASONS.unsupported, () =>
+    codec.open(source, targetLongEdge(source, preset)),
+  );
+
+  async function encode({ width, height }, quality) {
+    beforeEncode();
+    const { bytes, colorSpace } = await image.encode(width, height, quality);
+    return rebuildJpeg(bytes, chooseProfile(colorSpace, source.profile));
+  }
+
+  try {
+    const fit = await findBestFit(image, preset.maxBytes, encode);
+    // Held in memory and small: a list of the finished files themselves would decode each in full.
+    return { ...fit, preview: await encode(fitWithin(image, PREVIEW_EDGE), PREVIEW_QUALITY) };
+  } finally {
+    image.release();
+  }
+}
 
 async function readBack(path, expectedSize, files) {
   const stored = await files.readOutput(path).catch(() => null);
@@ -30,18 +50,8 @@ async function readBack(path, expectedSize, files) {
   return { check, outputBytes: stored?.length ?? 0 };
 }
 
-/** Step 3: fit, rebuild, write, read back and check. Returns the finished item's fields. */
-export async function finishPhoto({ source, image, preset, name, files, onEncode }) {
-  const encode = ({ width, height }, quality) =>
-    failingAs(REASONS.notEncoded, async () => {
-      const { bytes, colorSpace } = await image.encode(width, height, quality);
-      onEncode();
-      return rebuildJpeg(bytes, chooseProfile(colorSpace, source.profile));
-    });
-
-  const fit = await findBestFit(image, preset.maxBytes, encode);
-  // Held in memory and small: a list of the finished files themselves would decode each in full.
-  const preview = await encode(fitWithin(image, PREVIEW_EDGE), PREVIEW_QUALITY);
+/** Step 3: write, read back and check. Returns the finished item's fields. */
+export async function storePhoto({ fit, name, preset, files }) {
   const outputPath = await failingAs(REASONS.notWritten, () => files.writeOutput(name, fit.file));
   const { check, outputBytes } = await readBack(outputPath, fit.size, files);
 
@@ -54,7 +64,7 @@ export async function finishPhoto({ source, image, preset, name, files, onEncode
     finalQuality: fit.quality,
     reducedEdgePx: fit.isReduced ? longEdgeOf(fit.size) : null,
     targetMet: outputBytes <= (preset.maxBytes ?? Infinity),
-    previewUri: `data:image/jpeg;base64,${btoa(textAt(preview, 0, preview.length))}`,
+    previewUri: `data:image/jpeg;base64,${btoa(textAt(fit.preview, 0, fit.preview.length))}`,
     check,
     selected: check.status === "checked",
   };

@@ -1,81 +1,86 @@
 import { reasonFor, REASONS } from "../failures.js";
-import { finishPhoto, openImage, readSource } from "./convertPhoto.js";
+import { fitPhoto, readSource, storePhoto } from "./convertPhoto.js";
 import { sourceFields } from "./jobItem.js";
 import { nameClaimer, outputName } from "./outputName.js";
 import { MAX_PIXELS, pixelsOf } from "./sizing.js";
 
 const PHOTOS_AHEAD = 2;
-const PROGRESS = { started: 0.05, decoded: 0.35, shareOfRestPerEncode: 0.35 };
+// How many encodes a photo needs is not known beforehand, so each covers a share of what is left.
+const PROGRESS = { atStart: 0.08, sharePerEncode: 0.35 };
+
+const ignore = () => null;
 
 // Counts the originals' pixels, since a decoder that cannot downsample holds them all.
 async function waitForRoom(source, photosBefore) {
-  const sources = await Promise.all(photosBefore.map((photo) => photo.source.catch(() => null)));
+  const sources = await Promise.all(photosBefore.map((photo) => photo.source.catch(ignore)));
   const held = sources.map((other) => (other ? pixelsOf(other) : 0));
   let total = held.reduce((sum, pixels) => sum + pixels, pixelsOf(source));
   for (const [index, photo] of photosBefore.entries()) {
     if (total < MAX_PIXELS) return;
-    await photo.ended;
+    await photo.released;
     total -= held[index];
   }
 }
 
 /**
- * Converts `items` one by one, in order, and reports each change through `onItem(index, fields)`
- * and `onProgress(index, fraction)`. The next photos are decoded early while there
- * is room. A photo that fails gets its reason, and the job goes on.
+ * Converts `items` and reports them one by one, in order, through `onItem(index, fields)` and
+ * `onProgress(index, fraction)`. The next photos are decoded and fitted early while there is room,
+ * but only the current one is stored. A photo that fails gets its reason, and the job goes on.
  */
 export async function runJob({ items, preset, codec, files, isCancelled, onItem, onProgress }) {
   const claimName = nameClaimer(await files.outputNames().catch(() => []));
+  const progress = items.map(() => PROGRESS.atStart);
   const upcoming = [];
+  let current = 0;
 
-  function prepare({ sourceUri }) {
-    const photosBefore = upcoming.map(({ source, ended }) => ({ source, ended }));
-    const source = readSource(sourceUri, files);
-    const image = source.then(async (described) => {
-      await waitForRoom(described, photosBefore);
-      return isCancelled() ? null : openImage(described, preset, codec);
-    });
-    const opened = image.catch(() => null);
-    let markEnded;
-    const ended = new Promise((resolve) => (markEnded = resolve));
-    const end = async () => {
-      (await opened)?.release();
-      files.discardSource(sourceUri);
-      markEnded();
+  function prepare(index) {
+    // Not their results, which would chain every finished file of the job together in memory.
+    const photosBefore = upcoming.map(({ source, released }) => ({ source, released }));
+    const stopIfCancelled = () => {
+      if (isCancelled() && index !== current) throw new Error("Cancelled");
     };
-    return { source, image, ended, end };
+    const beforeEncode = () => {
+      stopIfCancelled();
+      progress[index] += (1 - progress[index]) * PROGRESS.sharePerEncode;
+      if (index === current) onProgress(index, progress[index]);
+    };
+    const source = readSource(items[index].sourceUri, files);
+    const fit = source.then(async (described) => {
+      await waitForRoom(described, photosBefore);
+      stopIfCancelled();
+      return fitPhoto({ source: described, preset, codec, beforeEncode });
+    });
+    return { source, fit, released: fit.then(ignore, ignore) };
   }
 
-  async function convert(index, photo) {
-    let progress = PROGRESS.decoded;
-    onItem(index, { state: "processing" });
-    onProgress(index, PROGRESS.started);
+  async function finish(photo) {
+    onItem(current, { state: "processing" });
+    onProgress(current, progress[current]);
     try {
-      const source = await photo.source;
-      const image = await photo.image;
-      if (!image) return { state: "cancelled" };
-      onProgress(index, progress);
-      const name = claimName(outputName(items[index].sourceName, preset.name));
-      const onEncode = () =>
-        onProgress(index, (progress += (1 - progress) * PROGRESS.shareOfRestPerEncode));
-      const finished = await finishPhoto({ source, image, preset, name, files, onEncode });
-      return { ...sourceFields(source), ...finished, state: "done" };
+      const fit = await photo.fit;
+      const name = claimName(outputName(items[current].sourceName, preset.name));
+      const stored = await storePhoto({ fit, name, preset, files });
+      return { ...sourceFields(await photo.source), ...stored, state: "done" };
     } catch (error) {
       return { state: "failed", error: reasonFor(error, REASONS.notEncoded) };
     }
   }
 
-  for (const [index, item] of items.entries()) {
-    const isStopped = isCancelled();
-    if (!isStopped) {
-      for (const next of items.slice(index + upcoming.length, index + PHOTOS_AHEAD + 1)) {
-        upcoming.push(prepare(next));
-      }
-    }
-    const photo = upcoming.shift();
-    const fields = isStopped ? { state: "cancelled" } : await convert(index, photo);
-    if (photo) await photo.end();
-    else files.discardSource(item.sourceUri);
+  function end(index, fields) {
+    files.discardSource(items[index].sourceUri);
     onItem(index, fields);
   }
+
+  let next = 0;
+  while (next < items.length && !isCancelled()) {
+    current = next;
+    while (upcoming.length <= PHOTOS_AHEAD && current + upcoming.length < items.length) {
+      upcoming.push(prepare(current + upcoming.length));
+    }
+    end(current, await finish(upcoming.shift()));
+    next += 1;
+  }
+
+  await Promise.all(upcoming.map(({ released }) => released));
+  for (; next < items.length; next += 1) end(next, { state: "cancelled" });
 }

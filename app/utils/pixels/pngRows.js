@@ -8,25 +8,28 @@ import { pngChunks } from "./pngChunks.js";
 // PNG's filters 1 to 4. Each restores the bytes at `first`, `first + step`, … from their left
 // and upper neighbors; rows carry one blank pixel in front, so the first pixel is no special case.
 const UNFILTERS = {
-  1: (row, above, first, step) => {
-    for (let i = first; i < row.length; i += step) row[i] += row[i - step];
+  1: (row, above, first, step, end) => {
+    for (let i = first; i < end; i += step) row[i] += row[i - step];
   },
-  2: (row, above, first, step) => {
-    for (let i = first; i < row.length; i += step) row[i] += above[i];
+  2: (row, above, first, step, end) => {
+    for (let i = first; i < end; i += step) row[i] += above[i];
   },
-  3: (row, above, first, step) => {
-    for (let i = first; i < row.length; i += step) row[i] += (row[i - step] + above[i]) >> 1;
+  3: (row, above, first, step, end) => {
+    for (let i = first; i < end; i += step) row[i] += (row[i - step] + above[i]) >> 1;
   },
-  4: (row, above, first, step) => {
+  4: (row, above, first, step, end) => {
     let left = 0;
     let corner = 0;
-    for (let i = first; i < row.length; i += step) {
+    for (let i = first; i < end; i += step) {
       const up = above[i];
       let nearest = left;
       if (up !== corner) {
-        const toLeft = Math.abs(up - corner);
-        const toUp = Math.abs(left - corner);
-        const toCorner = Math.abs(left + up - corner - corner);
+        // Squares order as the distances do, and a call to Math.abs is slow without a JIT.
+        const upStep = up - corner;
+        const leftStep = left - corner;
+        const toLeft = upStep * upStep;
+        const toUp = leftStep * leftStep;
+        const toCorner = (upStep + leftStep) * (upStep + leftStep);
         if (toLeft > toUp || toLeft > toCorner) nearest = toUp <= toCorner ? up : corner;
       }
       left = row[i] = (row[i] + nearest) & 0xff;
@@ -63,7 +66,7 @@ export function* pngRows(png, header, offsets) {
 
       const unfilter = UNFILTERS[row[filterAt]];
       row[filterAt] = 0;
-      for (const offset of offsets) unfilter?.(row, above, pixelBytes + offset, pixelBytes);
+      for (const offset of offsets) unfilter?.(row, above, pixelBytes + offset, pixelBytes, rowEnd);
       yield row.subarray(pixelBytes);
       [row, above, filled] = [above, row, filterAt];
       rowsLeft -= 1;

@@ -19,22 +19,23 @@ export function hasTransparentPixels(png) {
   if (!header.hasAlpha) return false;
   const { alpha, pixelBytes } = pixelLayout(header);
   for (const row of pngRows(png, header, [alpha])) {
-    for (let i = alpha; i < row.length; i += pixelBytes) if (row[i] !== 0xff) return true;
+    for (let i = alpha, end = row.length; i < end; i += pixelBytes)
+      if (row[i] !== 0xff) return true;
   }
   return false;
 }
 
 function blendRow(row, { colors, alpha, pixelBytes }) {
+  const { length } = row;
   const channels = colors.length;
   // The first byte stays 0: no filter.
-  const blended = new Uint8Array(1 + (row.length / pixelBytes) * channels).fill(0xff, 1);
-  for (let from = 0, to = 1; from < row.length; from += pixelBytes, to += channels) {
-    const opacity = row[from + alpha];
-    if (opacity === 0) continue;
-    for (let channel = 0; channel < channels; channel += 1) {
-      blended[to + channel] = 255.5 - ((255 - row[from + colors[channel]]) * opacity) / 255;
+  const blended = new Uint8Array(1 + (length / pixelBytes) * channels);
+  colors.forEach((color, channel) => {
+    for (let from = 0, to = 1 + channel; from < length; from += pixelBytes, to += channels) {
+      // Times 257 and shifted is a rounded division by 255.
+      blended[to] = 255 - ((((255 - row[from + color]) * row[from + alpha] + 128) * 257) >> 16);
     }
-  }
+  });
   return blended;
 }
 
