@@ -17,10 +17,7 @@ export const files = {
     return { size: file.size, head: await bytesOf(file.slice(0, length)) };
   },
   readSource: (uri) => bytesOf(pickedFiles.get(uri)),
-  discardSource(uri) {
-    pickedFiles.delete(uri);
-    URL.revokeObjectURL(uri);
-  },
+  discardSource: (uri) => pickedFiles.delete(uri),
 
   async outputNames() {
     const names = [];

@@ -1,17 +1,15 @@
-import { getDocumentAsync } from "expo-document-picker";
+import { newId } from "./ids";
+import { chooseFiles } from "./web/chooseFiles";
 import { pickedFiles } from "./web/pickedFiles";
 
 export const pickerHidesLocation = false;
 
-// expo-image-picker's web version decodes every photo, and rejects the pick over one unknown type.
 export async function pickPhotos() {
-  const { assets } = await getDocumentAsync({
-    type: ["image/*", ".heic", ".heif"],
-    multiple: true,
-  });
-  return (assets ?? []).map(({ uri, name, file }) => {
+  const files = await chooseFiles({ accept: "image/*,.heic,.heif", multiple: true });
+  return files.map((file) => {
+    const uri = `picked:${newId()}`;
     pickedFiles.set(uri, file);
-    return { uri, name };
+    return { uri, name: file.name };
   });
 }
 

@@ -6,7 +6,7 @@ import { rebuildJpeg } from "../jpeg/rebuild.js";
 import { admitFile, describeSource } from "../source/describeSource.js";
 import { SNIFF_BYTES } from "../source/sniffFormat.js";
 import { findBestFit } from "./search.js";
-import { fitWithin, longEdgeOf, targetLongEdge } from "./sizing.js";
+import { firstPossibleEdge, fitWithin, longEdgeOf, targetLongEdge } from "./sizing.js";
 
 const PREVIEW_EDGE = 288;
 const PREVIEW_QUALITY = 70;
@@ -24,9 +24,9 @@ export const readSource = (uri, files) =>
  * `beforeEncode` may throw to stop early.
  */
 export async function fitPhoto({ source, preset, codec, beforeEncode }) {
-  const image = await failingAs(REASONS.unsupported, () =>
-    codec.open(source, targetLongEdge(source, preset)),
-  );
+  const targetEdge = targetLongEdge(source, preset);
+  const decodedEdge = firstPossibleEdge(source, targetEdge, preset.maxBytes);
+  const image = await failingAs(REASONS.unsupported, () => codec.open(source, decodedEdge));
 
   async function encode({ width, height }, quality) {
     beforeEncode();
@@ -37,7 +37,8 @@ export async function fitPhoto({ source, preset, codec, beforeEncode }) {
   try {
     const fit = await findBestFit(image, preset.maxBytes, encode);
     // Held in memory and small: a list of the finished files themselves would decode each in full.
-    return { ...fit, preview: await encode(fitWithin(image, PREVIEW_EDGE), PREVIEW_QUALITY) };
+    const preview = await encode(fitWithin(image, PREVIEW_EDGE), PREVIEW_QUALITY);
+    return { ...fit, isReduced: fit.isReduced || decodedEdge < targetEdge, preview };
   } finally {
     image.release();
   }

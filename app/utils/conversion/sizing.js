@@ -42,3 +42,13 @@ export function shrinkLadder(size) {
   }
   return ladder;
 }
+
+// However flat a picture is, a color JPEG spends two bits on each of the six blocks of 16 × 16 px.
+const MAX_PIXELS_PER_BYTE = (16 * 16 * 8) / 12;
+
+/** The first long edge on the ladder from `edge` at which any JPEG at all could fit `maxBytes`. */
+export function firstPossibleEdge(source, edge, maxBytes) {
+  const maxPixels = (maxBytes ?? Infinity) * MAX_PIXELS_PER_BYTE;
+  const ladder = shrinkLadder(fitWithin(source, edge));
+  return longEdgeOf(ladder.find((size) => pixelsOf(size) <= maxPixels) ?? ladder.at(-1));
+}
