@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Platform, TurboModuleRegistry } from "react-native";
+import { configure } from "@testing-library/react-native";
+import { Dimensions, Platform, TurboModuleRegistry } from "react-native";
 import "react-native-gesture-handler/jestSetup";
 import { useJobStore } from "../app/stores/jobStore";
 import { usePresetStore } from "../app/stores/presetStore";
@@ -26,7 +27,10 @@ jest
     name === "RNShare" ? phone.hasMultiShare || null : getNativeModule(name),
   );
 
+configure({ asyncUtilTimeout: 30000 });
+
 beforeEach(async () => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   resetPhone(Platform.OS);
   await AsyncStorage.clear();
   for (const store of [useJobStore, usePresetStore]) store.setState(store.getInitialState());

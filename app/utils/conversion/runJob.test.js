@@ -77,6 +77,11 @@ test("a photo that must shrink names its new edge", async () => {
   );
 });
 
+test("a tight limit is not decoded larger than any JPEG could be", async () => {
+  const { codec } = await run(photos(1, 8000, 6000));
+  expect(codec.peakPixels).toBeLessThan(3.5e6);
+});
+
 test("a missed target keeps the smallest attempt and says so", async () => {
   const { items } = await run(photos(1), {
     codec: fixedCodec((width, _, quality) => 30000 + width + quality),
@@ -123,7 +128,7 @@ test.each([
   [6000, 4000, 2],
   [8000, 6000, 1],
 ])("of %i × %i photos, %i are held at once", async (width, height, count) => {
-  const { codec } = await run(photos(6, width, height));
+  const { codec } = await run(photos(6, width, height), { preset: { ...PRESET, maxBytes: null } });
   expect(codec.peakPixels).toBe(count * width * height);
   expect(codec.opened).toEqual(Object.keys(photos(6)));
 });

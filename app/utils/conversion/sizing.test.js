@@ -1,5 +1,12 @@
 import fc from "fast-check";
-import { fitWithin, settleSize, shrinkLadder, targetLongEdge } from "./sizing.js";
+import sharp from "sharp";
+import {
+  firstPossibleEdge,
+  fitWithin,
+  settleSize,
+  shrinkLadder,
+  targetLongEdge,
+} from "./sizing.js";
 
 const size = (width, height) => ({ width, height });
 
@@ -38,4 +45,16 @@ test("a decoder's size is corrected by a pixel, and believed when it is another 
   expect(settleSize(size(4032, 3024), size(1999, 1499), 2000)).toEqual(size(2000, 1500));
   expect(settleSize(size(4032, 3024), size(1500, 2000), 2000)).toEqual(size(1500, 2000));
   expect(settleSize(size(1202, 800), size(1201, 799), 1202)).toEqual(size(1201, 799));
+});
+
+test("the steps that are skipped would not fit even a blank picture", async () => {
+  const source = size(4032, 3024);
+  const edge = firstPossibleEdge(source, 4032, 20480);
+  const skipped = shrinkLadder(source).findLast(({ width }) => width > edge);
+  const blank = sharp({ create: { ...skipped, channels: 3, background: "gray" } });
+  expect(edge).toBe(2141);
+  expect((await blank.jpeg({ quality: 10 }).toBuffer()).length).toBeGreaterThan(20480);
+  expect([512000, null].map((maxBytes) => firstPossibleEdge(source, 4032, maxBytes))).toEqual([
+    4032, 4032,
+  ]);
 });
