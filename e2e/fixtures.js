@@ -8,6 +8,7 @@ export { expect };
 
 export const test = base.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from it.
     async ({}, provide) => {
       const server = await serveBuild();
       await provide(server);

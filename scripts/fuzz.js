@@ -1,5 +1,5 @@
 // npm run fuzz -- [cases for each property] [seed]
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { jpegProperties } from "../testing/jpegProperties.js";
 
 const [numRuns = 1e6, seed = Date.now() % 1e9] = process.argv.slice(2).map(Number);

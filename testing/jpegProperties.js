@@ -1,7 +1,7 @@
 // Properties of the walk, checker, rebuilder and profile reader. The tests run a few hundred
 // cases of each, and `npm run fuzz` a million.
 import assert from "node:assert/strict";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { Failure } from "../app/utils/failures.js";
 import { buildProfile } from "../app/utils/jpeg/buildProfile.js";
 import { checkJpeg } from "../app/utils/jpeg/checker.js";

@@ -4,7 +4,9 @@ import fs from "node:fs";
 import path from "node:path";
 import { promisify } from "node:util";
 
-const run = (command, args) => promisify(execFile)(command, args, { maxBuffer: 2 ** 26 });
+// A clean environment: loading sharp points libvips away from its own format modules.
+const env = { PATH: process.env.PATH };
+const run = (command, args) => promisify(execFile)(command, args, { env, maxBuffer: 2 ** 26 });
 
 const HARMLESS_GROUP =
   /^(SourceFile$|ExifTool:ExifToolVersion|System:|JFIF:|ICC|Adobe:|Composite:(ImageSize|Megapixels))/;

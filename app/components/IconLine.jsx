@@ -7,7 +7,7 @@ export default function IconLine({ icon, text, tone = "muted", iconTone = tone }
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      <Icon name={icon} size={16} tone={iconTone} style={styles.icon} />
+      <Icon allowFontScaling name={icon} tone={iconTone} style={styles.icon} />
       <Label font="detail" tone={tone} style={styles.text}>
         {text}
       </Label>

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import IconButton from "./IconButton";
 import Label from "./Label";
@@ -18,7 +18,16 @@ export default function Screen({ title, onBack, action, footer, isFullWidth, tes
           {action}
         </View>
         <View style={styles.fill}>{children}</View>
-        {footer && <View style={[styles.footer, styles.column]}>{footer}</View>}
+        {footer && (
+          <ScrollView
+            style={styles.footerFrame}
+            contentContainerStyle={[styles.footer, styles.column]}
+            keyboardShouldPersistTaps="handled"
+            bounces={false}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

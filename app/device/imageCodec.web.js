@@ -35,6 +35,7 @@ export const imageCodec = {
       source,
       maxEdge,
       keepsValues,
+      profileHdr: profile?.hdr,
       heifWasmUrl: heifWasmUrl(),
     };
     const worker = takeWorker();

@@ -10,8 +10,10 @@ export const SaveFormat = { JPEG: "jpeg", PNG: "png" };
 async function decode(uri, bounds) {
   if (phone.isOutOfMemory)
     throw new Error("java.lang.OutOfMemoryError: Failed to allocate a 48771084 byte allocation");
-  const bitmap = await decodeBitmap(fs.readFileSync(fileURLToPath(uri)), bounds).catch(() => {
-    throw new Error(phone.isAndroid ? "Loading bitmap failed" : `File '${uri}' is not readable`);
+  const bitmap = await decodeBitmap(fs.readFileSync(fileURLToPath(uri)), bounds).catch((cause) => {
+    throw new Error(phone.isAndroid ? "Loading bitmap failed" : `File '${uri}' is not readable`, {
+      cause,
+    });
   });
   phone.decodes.push({ uri, width: bitmap.width, height: bitmap.height });
   return bitmap;

@@ -1,4 +1,5 @@
 // A bitmap is `{ data (RGBA), width, height, hasAlpha, profile, hasGainMap }`.
+import createLibheif from "libheif-js/libheif-wasm/libheif-bundle.js";
 import sharp from "sharp";
 import { hdrProfile, vipsProfile } from "../profiles.js";
 import { phone } from "./phone.js";
@@ -6,17 +7,13 @@ import { phone } from "./phone.js";
 const OPTIONS = { limitInputPixels: false, failOn: "none" };
 
 async function heicPixels(bytes) {
-  const { default: libheif } = await import("libheif-js/wasm-bundle.js");
-  const decoder = new libheif.HeifDecoder();
-  const images = decoder.decode(bytes);
-  const [image] = images;
+  const libheif = createLibheif();
+  const [image] = new libheif.HeifDecoder().decode(bytes);
   const raw = { width: image.get_width(), height: image.get_height(), channels: 4 };
   const data = Buffer.alloc(raw.width * raw.height * 4);
   await new Promise((resolve, reject) =>
     image.display({ data }, (done) => (done ? resolve() : reject())),
   );
-  images.forEach((each) => each.free());
-  libheif.heif_context_free(decoder.decoder);
   return sharp(data, { ...OPTIONS, raw });
 }
 

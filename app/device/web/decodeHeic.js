@@ -42,8 +42,7 @@ function copyRows({ data, stride, width, height }, Samples) {
   return samples;
 }
 
-async function decodePixels(handle) {
-  const { primariesCode, transfer } = readColorCodes(handle);
+async function decodePixels(handle, { primariesCode, transfer }) {
   const chroma = transfer
     ? libheif.heif_chroma_interleaved_RRGGBBAA_LE
     : libheif.heif_chroma_interleaved_RGBA;
@@ -65,7 +64,7 @@ async function decodePixels(handle) {
 }
 
 /** Returns the upright `picture` and its `size`, in the file's own colors unless `isToneMapped`. */
-export async function decodeHeic({ file, source, heifWasmUrl }) {
+export async function decodeHeic({ file, source, profileHdr, heifWasmUrl }) {
   if (pixelsOf(source) > MAX_MEGAPIXELS * 1e6) {
     throw new Failure(
       `The photo is too large for a browser: the limit for HEIC is ${MAX_MEGAPIXELS} megapixels`,
@@ -78,7 +77,7 @@ export async function decodeHeic({ file, source, heifWasmUrl }) {
   try {
     succeeded(libheif.heif_context_read_from_memory(context, bytes));
     handle = succeeded(libheif.heif_js_context_get_primary_image_handle(context));
-    return await decodePixels(handle);
+    return await decodePixels(handle, profileHdr ?? readColorCodes(handle));
   } finally {
     if (handle) libheif.heif_image_handle_release(handle);
     libheif.heif_context_free(context);

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { seededRandom } from "../../../testing/pictures.js";
 import { findBestFit } from "./search.js";
 

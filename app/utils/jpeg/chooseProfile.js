@@ -47,7 +47,7 @@ export function chooseProfile(colorSpace, sourceProfile) {
 export function encodedColorSpace(jpegBytes) {
   const segments = readSegments(jpegBytes);
   const profile = embeddedProfile(segments);
-  if (profile?.isHdr) throw new Failure(REASONS.hdr);
+  if (profile?.hdr) throw new Failure(REASONS.hdr);
   if (!profile || readFrame(segments).components === 1) return SRGB;
   if (!profile.space) throw new Failure(REASONS.unknownColors);
   return profile.space;

@@ -90,11 +90,18 @@ function readText(tag) {
   return String.fromCharCode(...units);
 }
 
+// Profiles from before ICC's cicp tag only say so in their description.
+function readHdr(cicp, description) {
+  const described = description.match(/\b(PQ|HLG)\b/)?.[0].toLowerCase();
+  const transfer = HDR_TRANSFERS[cicp?.[9]] ?? described;
+  return transfer ? { transfer, primariesCode: cicp?.[8] } : null;
+}
+
 /**
  * Reads an ICC profile, or returns null for bytes that are not one.
  *
- * `space` is null unless primaries and curves describe it as SDR RGB. `isTight` says that no byte
- * lies outside the header and the tags.
+ * `space` is null unless primaries and curves describe it as SDR RGB. `hdr` is null unless it is PQ
+ * or HLG. `isTight` says that no byte lies outside the header and the tags.
  */
 export function readProfile(bytes) {
   if (bytes.length < TAG_TABLE_AT || !hasTextAt(bytes, 36, "acsp")) return null;
@@ -105,8 +112,8 @@ export function readProfile(bytes) {
     table.entries.map(({ signature, start, end }) => [signature, bytes.subarray(start, end)]),
   );
   const description = readText(tags.get("desc")).split("\0")[0].trim();
-  const isHdr = tags.get("cicp")?.[9] in HDR_TRANSFERS || /\b(PQ|HLG)\b|2084/.test(description);
-  const space = hasTextAt(bytes, 16, "RGB ") && !isHdr ? readSpace(tags) : null;
+  const hdr = readHdr(tags.get("cicp"), description);
+  const space = hasTextAt(bytes, 16, "RGB ") && !hdr ? readSpace(tags) : null;
   const name = STANDARD_SPACES.includes(space) ? space.name : description;
   return {
     bytes,
@@ -114,7 +121,7 @@ export function readProfile(bytes) {
     description,
     name: name.slice(0, MAX_NAME_LENGTH) || "Unnamed profile",
     space,
-    isHdr,
+    hdr,
     isTight: accountsForEveryByte(bytes, table),
   };
 }

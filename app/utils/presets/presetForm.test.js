@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { BUILT_IN_PRESETS } from "./builtIns.js";
 import { describeLimits } from "./limits.js";
 import { formOf, readForm } from "./presetForm.js";
