@@ -2,7 +2,7 @@ import { Platform, StyleSheet, useColorScheme } from "react-native";
 
 const AMBER = "#ffaa00";
 
-export const PALETTES = {
+const PALETTES = {
   dark: {
     ground: "#000000",
     raised: "#1a1a1a",
@@ -64,7 +64,7 @@ export const FONTS = {
   caption: font(12, 16, "600"),
 };
 
-export const useScheme = () => (useColorScheme() === "dark" ? "dark" : "light");
+const useScheme = () => (useColorScheme() === "dark" ? "dark" : "light");
 export const useColors = () => PALETTES[useScheme()];
 
 /** Turns a function from colors to styles into a hook that follows the system's appearance. */

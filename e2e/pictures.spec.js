@@ -4,10 +4,12 @@ import sharp from "sharp";
 import {
   copyOf,
   insertAt,
+  JFIF,
   join,
   PNG_HEADER_END,
   pngChunk,
   profileChunk,
+  withSegments,
 } from "../testing/fileParts.js";
 import {
   colorError,
@@ -72,6 +74,29 @@ test("a PNG whose Exif follows the image data comes out upright", async ({ app }
   const late = insertAt(png, png.length - 12, pngChunk("eXIf", copyOf(turned, 0xe1).subarray(10)));
   expect(await colorError(await convertOne(app, upload("late.png", late)))).toBeLessThan(8);
 });
+
+for (const preset of ["Email", "Online form"]) {
+  test(`${preset}: sloppy JPEGs, as real devices write them, give the same file as a clean one`, async ({
+    app,
+  }) => {
+    const clean = await quarters(3000, 2000).jpeg().toBuffer();
+    const variants = {
+      clean,
+      "junk between segments": withSegments(clean, JFIF, [0, 0, 0, 0]),
+      "a Samsung trailer in place of EOI": join(clean.subarray(0, -2), "SEFH....SEFT"),
+      "a video after EOI": join(clean, "....ftypmp42"),
+    };
+    await app.open();
+    await app.convert(
+      preset,
+      Object.entries(variants).map(([name, bytes]) => upload(name, bytes)),
+    );
+    const expected = await app.output(`clean_${preset}.jpg`);
+    for (const name of Object.keys(variants)) {
+      expect((await app.output(`${name}_${preset}.jpg`)).equals(expected), name).toBe(true);
+    }
+  });
+}
 
 test("a monitor's profile is converted to sRGB and its name is dropped", async ({ app }) => {
   const monitor = withTags(await vipsProfile("p3"), {

@@ -40,7 +40,7 @@ async function shownFor(app, index, rowText) {
       format: table.Format[0].toLowerCase(),
       profile: table["Color profile"][0] === "None" ? null : table["Color profile"][0],
       hasLocation: table.Location[0] === "Yes",
-      hasCameraOrTime: table["Camera or time"][0] === "Yes",
+      hasCameraOrTime: table["Camera/time"][0] === "Yes",
       orientation: Number(table.Orientation[0].match(/\((\d)\)/)?.[1]) || null,
     },
   };

@@ -6,7 +6,8 @@ import { promisify } from "node:util";
 
 // A clean environment: loading sharp points libvips away from its own format modules.
 const env = { PATH: process.env.PATH };
-const run = (command, args) => promisify(execFile)(command, args, { env, maxBuffer: 2 ** 26 });
+export const run = (command, args) =>
+  promisify(execFile)(command, args, { env, maxBuffer: 2 ** 26 });
 
 const HARMLESS_GROUP =
   /^(SourceFile$|ExifTool:ExifToolVersion|System:|JFIF:|ICC|Adobe:|Composite:(ImageSize|Megapixels))/;

@@ -2,12 +2,12 @@
 import sharp from "sharp";
 
 export const RED = [220, 30, 30];
-export const GREEN = [30, 170, 60];
+const GREEN = [30, 170, 60];
 export const BLUE = [30, 60, 210];
-export const YELLOW = [240, 220, 40];
+const YELLOW = [240, 220, 40];
 export const WHITE = [255, 255, 255];
 /** Top left, top right, bottom left, bottom right. */
-export const QUARTERS = [RED, GREEN, BLUE, YELLOW];
+const QUARTERS = [RED, GREEN, BLUE, YELLOW];
 
 export function seededRandom(seed) {
   let state = seed >>> 0;

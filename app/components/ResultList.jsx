@@ -3,7 +3,7 @@ import useAnnouncement from "../hooks/useAnnouncement";
 import { useJobStore } from "../stores/jobStore";
 import { isChecked } from "../utils/conversion/jobItem";
 import { summaryLine } from "../utils/conversion/resultText";
-import { describeLimits } from "../utils/presets/limits";
+import { nameWithLimits } from "../utils/presets/limits";
 import Button from "./Button";
 import Label from "./Label";
 import useStyles from "./ResultList.styles";
@@ -15,7 +15,7 @@ export default function ResultList({ job, openId, onOpen }) {
   const styles = useStyles();
   const toggle = useJobStore((state) => state.toggle);
   const selectWhere = useJobStore((state) => state.selectWhere);
-  const { items, presetSnapshot: preset } = job;
+  const { items, presetSnapshot } = job;
   const summary = summaryLine(items);
   const announced = useAnnouncement(summary);
 
@@ -25,7 +25,7 @@ export default function ResultList({ job, openId, onOpen }) {
         {summary}
       </Label>
       <Label font="detail" tone="muted">
-        {`${preset.name} (${describeLimits(preset)})`}
+        {nameWithLimits(presetSnapshot)}
       </Label>
       <View style={styles.selection}>
         <Label font="detail" tone="muted" style={styles.count}>

@@ -8,7 +8,7 @@ export async function exportBackupFile(name, text) {
   if (!(await isAvailableAsync())) {
     throw new Failure("Sharing is not available on this device, so the backup cannot be exported.");
   }
-  const uri = await writeToCache("scratch", name, text);
+  const uri = await writeToCache("scratch", name, new TextEncoder().encode(text));
   await shareAsync(uri, { mimeType: "application/json", UTI: "public.json" });
 }
 

@@ -1,5 +1,4 @@
 import { File, FileMode } from "expo-file-system";
-import { Failure, REASONS } from "../utils/failures";
 import {
   cacheFolder,
   deleteCachedCopy,
@@ -27,15 +26,7 @@ export const files = {
     const folder = cacheFolder("outputs");
     return folder.exists ? folder.list().map(({ name }) => name) : [];
   },
-  async writeOutput(name, bytes) {
-    const path = await writeToCache("outputs", name, bytes);
-    // Android writes once and ignores the count, so a disk that fills up can cut a file silently.
-    if (new File(path).size !== bytes.length) {
-      deleteCachedCopy(path);
-      throw new Failure(REASONS.diskFull);
-    }
-    return path;
-  },
+  writeOutput: (name, bytes) => writeToCache("outputs", name, bytes),
   readOutput: readBytes,
   hasOutput: async (path) => new File(path).exists,
 

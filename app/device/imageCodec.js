@@ -1,7 +1,7 @@
 import { SaveFormat } from "expo-image-manipulator";
 import { longEdgeOf, settleSize } from "../utils/conversion/sizing";
 import { failingAs, REASONS } from "../utils/failures";
-import { encodedColorSpace } from "../utils/jpeg/chooseProfile";
+import { encodedColorSpace } from "../utils/jpeg/encodedColorSpace";
 import { consuming, decodeWithin, resize, saveAsBytes } from "./phone/nativeImages";
 import { isTransparentAnywhere, onWhite } from "./phone/whiteBackground";
 

@@ -13,6 +13,9 @@ import {
 } from "../../testing/realPhotos";
 import { REASONS } from "../utils/failures";
 
+// libheif needs minutes for 200 MP on a small machine.
+jest.setTimeout(900000);
+
 const shownFor = (item) => ({
   width: item.outputWidth,
   height: item.outputHeight,
@@ -46,7 +49,12 @@ async function expectRightResult(photo, preset) {
   expect(width * height).toBeLessThanOrEqual(50e6);
   expect(Math.max(width, height)).toBeLessThanOrEqual(2 * (preset.maxLongEdgePx ?? Infinity));
 
-  const platform = { hidesGps: phone.isAndroid };
+  // Where an AVIF's container and bitstream state different ranges, the fakes' decoder follows the
+  // container, and the judge's the bitstream.
+  const platform = {
+    hidesGps: phone.isAndroid,
+    extraDifference: photo.kinds.includes("avif") ? 4 : 0,
+  };
   expect(await faultsOf(photo, preset, shownFor(item), outputOf(item), platform)).toEqual([]);
 }
 

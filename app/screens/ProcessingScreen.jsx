@@ -9,7 +9,7 @@ import ScrollBody from "../components/ScrollBody";
 import useAnnouncement from "../hooks/useAnnouncement";
 import { isRunning, useJobStore } from "../stores/jobStore";
 import { displayName } from "../utils/conversion/jobItem";
-import { describeLimits } from "../utils/presets/limits";
+import { nameWithLimits } from "../utils/presets/limits";
 import useStyles from "./ProcessingScreen.styles";
 
 export default function ProcessingScreen({ navigation }) {
@@ -47,7 +47,7 @@ export default function ProcessingScreen({ navigation }) {
           </Label>
         </View>
         <Label font="detail" tone="muted" style={styles.centered}>
-          {`${job.presetSnapshot.name} (${describeLimits(job.presetSnapshot)})\nKeep the app open until it finishes.`}
+          {`${nameWithLimits(job.presetSnapshot)}\nKeep the app open until it finishes.`}
         </Label>
       </ScrollBody>
     </Screen>

@@ -39,8 +39,7 @@ export class File extends Entry {
   async write(content) {
     if (writeToDisk(this.path, content)) return;
     // Android writes bytes to a file: URI with one channel write, and ignores a short count.
-    const isSilent =
-      phone.isAndroid && typeof content !== "string" && this.path.startsWith(phone.cache);
+    const isSilent = phone.isAndroid && this.path.startsWith(phone.cache);
     if (!isSilent) throw diskFullError();
   }
 

@@ -6,7 +6,7 @@ import { newCacheFile, phone } from "./phone.js";
 
 const GPS_POINTER = 0x8825;
 const RATIONAL = 5;
-const EXIF_START = /(?<=Exif\0\0|eXIf|EXIF[^]{4})(II\*\0|MM\0\*)/;
+const EXIF_START = /II\*\0\x08\0\0\0|MM\0\*\0\0\0\x08/;
 
 function withGpsZeroed(original) {
   const bytes = Buffer.from(original);

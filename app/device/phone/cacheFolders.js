@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { Failure, REASONS } from "../../utils/failures";
 
 // The last three are where the Expo modules leave their copies and never delete them.
 const FOLDER_NAMES = {
@@ -28,21 +29,26 @@ export function deleteCachedCopy(uri) {
   if (file.uri.startsWith(Paths.cache.uri.replace(/\/?$/, "/"))) deleteIfPossible(file);
 }
 
-export async function writeWholeOrNothing(file, content) {
+export async function writeWholeOrNothing(file, bytes) {
   try {
-    await file.write(content);
+    await file.write(bytes);
   } catch (error) {
     deleteIfPossible(file);
     throw error;
   }
 }
 
-export async function writeToCache(purpose, name, content) {
+export async function writeToCache(purpose, name, bytes) {
   const folder = cacheFolder(purpose);
   // The system may clear the cache at any time.
   folder.create({ idempotent: true, intermediates: true });
   // Escaped here: joining paths leaves characters such as "[" and "{" that are not valid in a URI.
   const file = new File(folder.uri.replace(/\/?$/, `/${encodeURIComponent(name)}`));
-  await writeWholeOrNothing(file, content);
+  await writeWholeOrNothing(file, bytes);
+  // Android writes to the cache once and ignores the count, so a full disk can cut a file silently.
+  if (file.size !== bytes.length) {
+    deleteIfPossible(file);
+    throw new Failure(REASONS.diskFull);
+  }
   return file.uri;
 }

@@ -4,15 +4,18 @@ import { turnedSize } from "../../utils/source/orientation";
 
 // Browsers apply Exif orientation in some formats and not in others, so they never see it and the
 // worker turns every picture itself. A WebP states its total length, so its block is only renamed.
-function withoutExif(file, { format, exifBlocks }) {
+// They also refuse JPEGs that other decoders take: with junk between segments, or no end marker.
+function cleanCopy(file, { format, hiddenBlocks }) {
   const parts = [];
   let from = 0;
-  for (const { start, end } of exifBlocks) {
+  for (const { start, end } of hiddenBlocks) {
     parts.push(file.slice(from, start));
     if (format === "webp") parts.push(bytesOf("JUNK"));
     from = format === "webp" ? start + 4 : end;
   }
-  return new Blob([...parts, file.slice(from)], { type: `image/${format}` });
+  parts.push(file.slice(from));
+  if (format === "jpeg") parts.push(bytesOf("\xff\xd9"));
+  return new Blob(parts, { type: `image/${format}` });
 }
 
 async function decodeJpegInEighths(blob, size, eighths, options) {
@@ -32,7 +35,7 @@ async function decodeJpegInEighths(blob, size, eighths, options) {
 
 /** Returns the `picture`, not yet turned, and the `size` that it has in the file. */
 export async function decodeInBrowser({ file, source, maxEdge, keepsValues }) {
-  const blob = withoutExif(file, source);
+  const blob = cleanCopy(file, source);
   const options = { colorSpaceConversion: keepsValues ? "none" : "default" };
 
   const eighths = Math.ceil((8 * maxEdge) / longEdgeOf(source));

@@ -62,7 +62,7 @@ export function comparisonRows(item, { pickerHidesLocation }) {
     ["Format", FORMAT_NAMES[item.sourceFormat], check.readWidth ? FORMAT_NAMES.jpeg : "Unknown"],
     ["Color profile", item.sourceProfile ?? "None", check.profileName ?? "None"],
     ["Location", item.sourceHadLocation ? "Yes" : noLocation, locationFinding(item).answer],
-    ["Camera or time", item.sourceHadCameraOrTime ? "Yes" : "No", cameraFinding(item).answer],
+    ["Camera/time", item.sourceHadCameraOrTime ? "Yes" : "No", cameraFinding(item).answer],
     [
       "Orientation",
       describeOrientation(item.sourceOrientation),

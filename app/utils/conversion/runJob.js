@@ -44,7 +44,10 @@ export async function runJob({ items, preset, codec, files, isCancelled, onItem,
       progress[index] += (1 - progress[index]) * PROGRESS.sharePerEncode;
       if (index === current) onProgress(index, progress[index]);
     };
-    const source = readSource(items[index].sourceUri, files);
+    // One original in memory at a time: each may be 200 MB.
+    const source = Promise.allSettled([photosBefore.at(-1)?.source]).then(() =>
+      readSource(items[index].sourceUri, files),
+    );
     const fit = source.then(async (described) => {
       await waitForRoom(described, photosBefore);
       stopIfCancelled();

@@ -1,10 +1,7 @@
-import { Failure, REASONS } from "../failures.js";
 import { KB } from "../units.js";
 import { buildProfile } from "./buildProfile.js";
 import { ADOBE_RGB, DISPLAY_P3, PROPHOTO, SRGB } from "./colorSpaces.js";
-import { embeddedProfile } from "./profileChunks.js";
 import { CURVE_TAGS, PRIMARY_TAGS } from "./readProfile.js";
-import { readFrame, readSegments } from "./segments.js";
 
 const MAX_COPIED_BYTES = 4 * KB;
 
@@ -41,14 +38,4 @@ const canBeCopied = ({ bytes, space, description, tagNames, isTight }) =>
 export function chooseProfile(colorSpace, sourceProfile) {
   const isCopied = sourceProfile?.space === colorSpace && canBeCopied(sourceProfile);
   return isCopied ? sourceProfile.bytes : buildProfile(colorSpace);
-}
-
-/** The color space of the pixels that an encoder wrote: its profile's, or sRGB without one. */
-export function encodedColorSpace(jpegBytes) {
-  const segments = readSegments(jpegBytes);
-  const profile = embeddedProfile(segments);
-  if (profile?.hdr) throw new Failure(REASONS.hdr);
-  if (!profile || readFrame(segments).components === 1) return SRGB;
-  if (!profile.space) throw new Failure(REASONS.unknownColors);
-  return profile.space;
 }

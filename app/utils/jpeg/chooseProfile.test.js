@@ -10,7 +10,8 @@ import {
 } from "../../../testing/profiles.js";
 import { REASONS } from "../failures.js";
 import { buildProfile } from "./buildProfile.js";
-import { chooseProfile, encodedColorSpace } from "./chooseProfile.js";
+import { chooseProfile } from "./chooseProfile.js";
+import { encodedColorSpace } from "./encodedColorSpace.js";
 import { DISPLAY_P3, SRGB, STANDARD_SPACES } from "./colorSpaces.js";
 import { readProfile } from "./readProfile.js";
 

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { Failure } from "../failures.js";
+import { Failure, failingAs } from "../failures.js";
 import { MB } from "../units.js";
 import { withAdded, withReplaced } from "./presetList.js";
 import { backupPresetSchema } from "./schema.js";
@@ -18,12 +18,13 @@ export const writeBackup = (presets, now) =>
     2,
   );
 
-function parseJson(bytes) {
-  try {
-    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
-  } catch {
-    throw new Failure("The file is not a preset backup: it is not valid JSON in UTF-8.");
-  }
+async function parseJson(bytes) {
+  const text = await failingAs("The file is not a preset backup: it is not UTF-8 text.", () =>
+    new TextDecoder("utf-8", { fatal: true }).decode(bytes),
+  );
+  return failingAs("The file is not a preset backup: it is not valid JSON.", () =>
+    JSON.parse(text),
+  );
 }
 
 function parsePreset(entry, index) {
@@ -40,14 +41,13 @@ export async function readBackup(file) {
   if (file.size === 0) throw new Failure("The file is empty.");
   if (file.size > MB) throw new Failure("The file is too large: a backup is at most 1 MB.");
 
-  const backup = parseJson(await file.bytes());
-  if (backup?.formatVersion === undefined) {
-    throw new Failure("The file is not a preset backup: it has no formatVersion.");
+  const backup = await parseJson(await file.bytes());
+  if (typeof backup?.formatVersion !== "number") {
+    throw new Failure("The file is not a preset backup: it has no formatVersion number.");
   }
   if (backup.formatVersion !== FORMAT_VERSION) {
-    const version = JSON.stringify(backup.formatVersion).slice(0, 20);
     throw new Failure(
-      `The backup has format version ${version}, and this app reads version ${FORMAT_VERSION}.`,
+      `The backup has format version ${backup.formatVersion}, and this app reads version ${FORMAT_VERSION}.`,
     );
   }
   if (!Array.isArray(backup.presets)) throw new Failure("The backup has no list of presets.");

@@ -19,6 +19,7 @@ test.each([
   ["with a BOM and CRLF", `\ufeff${RELEASED.replaceAll("\n", "\r\n")}`],
   ["with its keys in another order", JSON.stringify(JSON.parse(RELEASED), reversedKeys)],
   ["with unknown keys", RELEASED.replaceAll("{", '{"note": "x", "sortOrder": 9, "__proto__": {},')],
+  ["with spaces between dates and times", RELEASED.replace(/(?<=\d)T/g, " ")],
   ["with its nulls left out", RELEASED.replace(/"\w+": null,/g, "")],
 ])("a version 1 backup opens whole %s", async (_, text) => {
   expect(await read(text)).toEqual(RELEASED_PRESETS);

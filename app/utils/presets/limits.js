@@ -22,3 +22,5 @@ export function describeLimits({ maxBytes, maxLongEdgePx }) {
     .filter(Boolean)
     .join(", ");
 }
+
+export const nameWithLimits = (preset) => `${preset.name} (${describeLimits(preset)})`;

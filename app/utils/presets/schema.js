@@ -5,7 +5,7 @@ import { KB, MB } from "../units.js";
 // A preset's rules, stated once for the editor, the stored list and backups.
 
 export const MESSAGES = {
-  nameMissing: "Enter a name.",
+  nameMissing: "A name is required.",
   nameTooLong: "The name can have at most 40 characters.",
   longEdge: "The long edge must be a whole number from 320 to 8000 px.",
   size: "The file size must be from 20 KB to 20 MB.",
@@ -30,6 +30,7 @@ const IDENTITY = {
   builtInKey: v.nullish(filledText(MESSAGES.builtInKey), null),
   updatedAt: v.pipe(
     v.string(MESSAGES.updatedAt),
+    v.transform((text) => text.replace(" ", "T")),
     v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/, MESSAGES.updatedAt),
     v.check((text) => !Number.isNaN(Date.parse(text)), MESSAGES.updatedAt),
   ),

@@ -40,7 +40,7 @@ function png(bytes) {
     isWhole: Boolean(find("IEND")),
     mayHaveAlpha: hasAlpha || Boolean(find("tRNS")),
     profileBytes: find("iCCP") && inflatePngProfile(find("iCCP")),
-    exifBlocks: chunks.filter(({ type }) => type === "eXIf"),
+    hiddenBlocks: chunks.filter(({ type }) => type === "eXIf"),
   };
 }
 
@@ -62,7 +62,7 @@ const webp = (bytes, tags) => ({
   ...webpPicture(bytes, tags),
   isWhole: viewOf(bytes).getUint32(4, true) + 8 <= bytes.length + 1, // Writers may omit the pad byte.
   profileBytes: profileBlock(bytes, tags, 8),
-  exifBlocks: blocksOf(tags, "exif"),
+  hiddenBlocks: blocksOf(tags, "exif"),
 });
 
 function topLevelBoxes(bytes) {

@@ -27,7 +27,7 @@ function readJpeg(bytes) {
     height,
     isWhole: reachesEnd(segments) || hasSamsungTrailer,
     profile: embeddedProfile(segments),
-    exifBlocks: ofKind(segments, "exif").map(({ offset, lengthBytes }) => ({
+    hiddenBlocks: ofKind(segments, "exif", "stray", "trailer").map(({ offset, lengthBytes }) => ({
       start: offset,
       end: offset + lengthBytes,
     })),
@@ -56,8 +56,8 @@ export function admitFile({ size, head }) {
 
 /**
  * What an original is and holds, without decoding it. `width` and `height` are as displayed.
- * `turn` is the Exif orientation that the stored pixels still need, and `exifBlocks` says where
- * in the file it is stated.
+ * `turn` is the Exif orientation that the stored pixels still need, and `hiddenBlocks` are the
+ * byte ranges that a decoder is better off without: that orientation, and junk.
  */
 export async function describeSource(bytes, format) {
   const file = format === "jpeg" ? readJpeg(bytes) : await readContainer(bytes, format);
@@ -77,7 +77,7 @@ export async function describeSource(bytes, format) {
     ...turnedSize(file, turn),
     orientation: file.orientation,
     turn,
-    exifBlocks: (file.exifBlocks ?? []).map(({ start, end }) => ({ start, end })),
+    hiddenBlocks: (file.hiddenBlocks ?? []).map(({ start, end }) => ({ start, end })),
     mayHaveAlpha: Boolean(file.mayHaveAlpha),
     hasLocation: file.hasLocation,
     hasCameraOrTime: file.hasCameraOrTime,
