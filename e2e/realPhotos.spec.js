@@ -63,7 +63,7 @@ async function judgeRow(app, index, photo, preset) {
   return faultsOf(photo, preset, shown, await app.output(shown.name));
 }
 
-if (!PHOTOS_DIR) test.skip(`real photos are skipped: ${NO_PHOTOS}`, () => {});
+if (!PHOTOS_DIR) test.skip(NO_PHOTOS, () => {});
 
 for (const preset of PRESETS_TO_RUN) {
   const all = realPhotos();

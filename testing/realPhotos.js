@@ -6,7 +6,7 @@ import { BUILT_IN_PRESETS } from "../app/utils/presets/builtIns.js";
 import { exifToolTags, metadataIn, pictureDifference } from "./judge.js";
 
 export const PHOTOS_DIR = process.env.PHOTOS_DIR && path.resolve(process.env.PHOTOS_DIR);
-export const NO_PHOTOS = "set PHOTOS_DIR to a folder of real photos with a manifest.json";
+export const NO_PHOTOS = "Real photos are skipped: set PHOTOS_DIR to a folder with a manifest.json";
 
 const TINY_PRESET = {
   id: "tiny",

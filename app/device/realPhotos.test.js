@@ -58,7 +58,11 @@ async function expectRightResult(photo, preset) {
   expect(await faultsOf(photo, preset, shownFor(item), outputOf(item), platform)).toEqual([]);
 }
 
-if (!PHOTOS_DIR) test.skip(`real photos are skipped: ${NO_PHOTOS}`, () => {});
+if (!PHOTOS_DIR) {
+  // Jest does not print the names of skipped tests.
+  process.stderr.write(`${NO_PHOTOS}\n`);
+  test.skip(NO_PHOTOS, () => {});
+}
 
 for (const preset of PRESETS_TO_RUN) {
   for (const photo of realPhotos())
