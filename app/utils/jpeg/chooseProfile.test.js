@@ -96,3 +96,14 @@ test("an encoder's pixels are in its profile's space, or sRGB without one", asyn
     REASONS.unknownColors,
   );
 });
+
+test.each([
+  ["SMPTE ST 2084", "pq"],
+  ["BT.2100 PQ", "pq"],
+  ["BT.2100 HLG", "hlg"],
+])("a profile described only as %j is HDR", (text, transfer) => {
+  expect(readProfile(withTags(p3, describedAs(text)))).toMatchObject({
+    space: null,
+    hdr: { transfer },
+  });
+});

@@ -92,7 +92,8 @@ function readText(tag) {
 
 // Profiles from before ICC's cicp tag only say so in their description.
 function readHdr(cicp, description) {
-  const described = description.match(/\b(PQ|HLG)\b/)?.[0].toLowerCase();
+  const named = description.match(/\b(PQ|HLG)\b/)?.[0].toLowerCase();
+  const described = /2084/.test(description) ? "pq" : named;
   const transfer = HDR_TRANSFERS[cicp?.[9]] ?? described;
   return transfer ? { transfer, primariesCode: cicp?.[8] } : null;
 }
