@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { Failure, failingAs } from "../failures.js";
+import { Failure } from "../failures.js";
 import { MB } from "../units.js";
 import { withAdded, withReplaced } from "./presetList.js";
 import { backupPresetSchema } from "./schema.js";
@@ -18,13 +18,16 @@ export const writeBackup = (presets, now) =>
     2,
   );
 
-async function parseJson(bytes) {
-  const text = await failingAs("The file is not a preset backup: it is not UTF-8 text.", () =>
-    new TextDecoder("utf-8", { fatal: true }).decode(bytes),
-  );
-  return failingAs("The file is not a preset backup: it is not valid JSON.", () =>
-    JSON.parse(text),
-  );
+// Not failingAs, which reads a cause from the error's text: a parser's error quotes the file.
+function parseJson(bytes) {
+  let text;
+  try {
+    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    return JSON.parse(text);
+  } catch {
+    const expected = text === undefined ? "UTF-8 text" : "valid JSON";
+    throw new Failure(`The file is not a preset backup: it is not ${expected}.`);
+  }
 }
 
 function parsePreset(entry, index) {
@@ -41,7 +44,7 @@ export async function readBackup(file) {
   if (file.size === 0) throw new Failure("The file is empty.");
   if (file.size > MB) throw new Failure("The file is too large: a backup is at most 1 MB.");
 
-  const backup = await parseJson(await file.bytes());
+  const backup = parseJson(await file.bytes());
   if (typeof backup?.formatVersion !== "number") {
     throw new Failure("The file is not a preset backup: it has no formatVersion number.");
   }

@@ -32,6 +32,7 @@ test("an export has the documented shape, without sortOrder", () => {
 
 test.each([
   ["", /empty/],
+  ["quota report", /not valid JSON/],
   [RELEASED.slice(0, -20), /not valid JSON/],
   [Buffer.from(RELEASED.replace("签证", ""), "latin1"), /UTF-8/],
   [RELEASED.padEnd(1024 * 1024 + 1), /at most 1 MB/],
