@@ -5,7 +5,7 @@ const OUTPUTS = "outputs";
 const storageRoot = () => navigator.storage.getDirectory();
 const outputsFolder = async () =>
   (await storageRoot()).getDirectoryHandle(OUTPUTS, { create: true });
-const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
+const readBlob = async (blob) => new Uint8Array(await blob.arrayBuffer());
 
 /** An output's path is its name in the folder. */
 export const outputFile = async (path) =>
@@ -14,9 +14,9 @@ export const outputFile = async (path) =>
 export const files = {
   async peekSource(uri, length) {
     const file = pickedFiles.get(uri);
-    return { size: file.size, head: await bytesOf(file.slice(0, length)) };
+    return { size: file.size, head: await readBlob(file.slice(0, length)) };
   },
-  readSource: (uri) => bytesOf(pickedFiles.get(uri)),
+  readSource: (uri) => readBlob(pickedFiles.get(uri)),
   discardSource: (uri) => pickedFiles.delete(uri),
 
   async outputNames() {
@@ -39,7 +39,7 @@ export const files = {
     }
     return name;
   },
-  readOutput: async (path) => bytesOf(await outputFile(path)),
+  readOutput: async (path) => readBlob(await outputFile(path)),
   hasOutput: (path) => outputFile(path).then(Boolean, () => false),
 
   async purge() {

@@ -1,7 +1,7 @@
-import { randomUUID } from "expo-crypto";
 import { SaveFormat } from "expo-image-manipulator";
 import { longEdgeOf } from "../../utils/conversion/sizing";
 import { flattenOnWhite, hasTransparentPixels } from "../../utils/pixels/transparency";
+import { newId } from "../ids";
 import { deleteCachedCopy, writeToCache } from "./cacheFolders";
 import { consuming, decodeWithin, resize, saveAsBytes } from "./nativeImages";
 
@@ -24,7 +24,7 @@ export async function isTransparentAnywhere(image) {
 
 export async function onWhite(image) {
   const flattened = await flattenOnWhite(await asPng(image));
-  const uri = await writeToCache("scratch", `${randomUUID()}.png`, flattened);
+  const uri = await writeToCache("scratch", `${newId()}.png`, flattened);
   try {
     return await decodeWithin(uri, longEdgeOf(image));
   } finally {

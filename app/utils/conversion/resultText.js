@@ -1,7 +1,7 @@
 import { FORMAT_NAMES } from "../source/sniffFormat.js";
 import { describeOrientation } from "../source/orientation.js";
 import { countOf, formatDimensions, formatKilobytes } from "../units.js";
-import { isChecked } from "./jobItem.js";
+import { isChecked, isDone } from "./jobItem.js";
 
 const LOW_QUALITY = 30;
 
@@ -74,8 +74,8 @@ export function comparisonRows(item, { pickerHidesLocation }) {
 export function summaryLine(items) {
   const count = (matches) => items.filter(matches).length;
   const exceptions = [
-    [count((item) => item.state === "done" && !isChecked(item)), "did not pass"],
-    [count((item) => item.state === "done" && !item.targetMet), "over the size limit"],
+    [count((item) => isDone(item) && !isChecked(item)), "did not pass"],
+    [count((item) => isDone(item) && !item.targetMet), "over the size limit"],
     [count((item) => item.state === "failed"), "failed"],
     [count((item) => item.state === "cancelled"), "cancelled"],
   ];

@@ -1,5 +1,5 @@
 import CRC32 from "crc-32";
-import { bytesOf, concatBytes, textAt, uint32, viewOf } from "../bytes.js";
+import { bytesOf, concatBytes, hasTextAt, textAt, uint32, viewOf } from "../bytes.js";
 
 export const PNG_SIGNATURE = bytesOf("\x89PNG\r\n\x1a\n");
 
@@ -23,7 +23,7 @@ export function pngChunks(bytes) {
 
 export function readPngHeader(bytes) {
   // Apple's optimized PNGs put a CgBI chunk before the header.
-  const at = textAt(bytes, 12, 4) === "CgBI" ? 32 : 16;
+  const at = hasTextAt(bytes, 12, "CgBI") ? 32 : 16;
   const view = viewOf(bytes);
   const colorType = view.getUint8(at + 9);
   return {

@@ -1,4 +1,4 @@
-import { textAt } from "../bytes.js";
+import { hasTextAt } from "../bytes.js";
 import { Failure, failingAs, REASONS } from "../failures.js";
 import { embeddedProfile } from "../jpeg/profileChunks.js";
 import { readProfile } from "../jpeg/readProfile.js";
@@ -20,7 +20,7 @@ function readJpeg(bytes) {
   const segments = readSegments(bytes);
   const { width, height } = readFrame(segments);
   // Samsung's panoramas go straight from the picture data to their trailer, with no end marker.
-  const hasSamsungTrailer = textAt(bytes, bytes.length - 4, 4) === "SEFT";
+  const hasSamsungTrailer = hasTextAt(bytes, bytes.length - 4, "SEFT");
   return {
     ...readJpegFindings(bytes, segments),
     width,
