@@ -2,11 +2,12 @@ const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
-// Imports run one way: screens → components and hooks → stores → device → utils.
-const LAYERS = [["screens"], ["components", "hooks"], ["stores"], ["device"], ["utils"]];
+// Imports run one way, from the first of these folders towards the last.
+const LAYERS = [["screens"], ["components", "hooks"], ["stores"], ["device"], ["wording"]];
+const UTILS = ["presets", "conversion", "source", "jpeg", "metadata", "pixels", "color"];
 
 const NATIVE_MODULES = {
-  regex: "^(expo$|expo-(?!font|status-bar)|react-native-share|@react-native-async-storage)",
+  regex: "^(expo$|expo-(?!font|status-bar|image$)|react-native-share|@react-native-async-storage)",
   message: "Only app/device talks to native modules.",
 };
 const ANY_PLATFORM = {
@@ -14,23 +15,42 @@ const ANY_PLATFORM = {
   message: "app/utils is pure.",
 };
 
-function layerRules(folders, depth) {
-  const above = LAYERS.slice(0, depth).flat().concat("App");
-  const patterns = [{ regex: `\\./(${above.join("|")})(/|$)`, message: "Imports run downwards." }];
-  if (folders.includes("utils")) patterns.push(ANY_PLATFORM);
-  else if (!folders.includes("device")) patterns.push(NATIVE_MODULES);
-  return {
-    files: folders.map((folder) => `app/${folder}/**`),
-    ignores: ["**/*.test.*"],
-    rules: { "no-restricted-imports": ["error", { patterns }] },
-  };
-}
+const restricted = (files, above, ...patterns) => ({
+  files,
+  ignores: ["**/*.test.*"],
+  rules: {
+    "no-restricted-imports": [
+      "error",
+      {
+        patterns: [
+          { regex: `\\./(${above.join("|")})(/|$)`, message: "Imports run downwards." },
+          ...patterns,
+        ],
+      },
+    ],
+  },
+});
+
+const layerRules = (folders, depth) =>
+  restricted(
+    folders.map((folder) => `app/${folder}/**`),
+    ["App", ...LAYERS.slice(0, depth).flat()],
+    ...(folders.includes("device") ? [] : [NATIVE_MODULES]),
+  );
+
+const utilsRules = (files, depth) =>
+  restricted(
+    [`app/utils/${files}`],
+    ["App", ...LAYERS.flat(), ...UTILS.slice(0, depth)],
+    ANY_PLATFORM,
+  );
 
 module.exports = defineConfig([
   { ignores: ["dist/", "android/", "ios/", ".expo/", "test-results/"] },
   expoConfig,
   { rules: { "no-unused-vars": ["error", { ignoreRestSiblings: true }] } },
   ...LAYERS.map(layerRules),
+  ...[...UTILS.map((folder) => `${folder}/**`), "*.js"].map(utilsRules),
   {
     files: ["*.js", "{bench,e2e,plugins,scripts,testing}/**", "**/*.test.*"],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

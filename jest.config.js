@@ -9,7 +9,7 @@ const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/app/**/*.test.js?(x)"],
-  testPathIgnorePatterns: ["/app/utils/"],
+  testPathIgnorePatterns: ["/app/(utils|wording)/"],
   moduleNameMapper,
   setupFilesAfterEnv: ["<rootDir>/testing/setUpPhone.js"],
 });
@@ -17,7 +17,7 @@ const phoneProject = (platform) => ({
 module.exports = {
   testTimeout: 120000,
   projects: [
-    { displayName: "pure", testMatch: ["<rootDir>/{app/utils,plugins}/**/*.test.js"] },
+    { displayName: "pure", testMatch: ["<rootDir>/{app/utils,app/wording,plugins}/**/*.test.js"] },
     phoneProject("ios"),
     phoneProject("android"),
   ],

@@ -3,11 +3,11 @@
 import assert from "node:assert/strict";
 import * as fc from "fast-check";
 import { Failure } from "../app/utils/failures.js";
-import { buildProfile } from "../app/utils/jpeg/buildProfile.js";
+import { buildProfile } from "../app/utils/color/buildProfile.js";
 import { checkJpeg } from "../app/utils/jpeg/checker.js";
-import { chooseProfile } from "../app/utils/jpeg/chooseProfile.js";
-import { SRGB } from "../app/utils/jpeg/colorSpaces.js";
-import { readProfile } from "../app/utils/jpeg/readProfile.js";
+import { chooseProfile } from "../app/utils/color/chooseProfile.js";
+import { SRGB } from "../app/utils/color/colorSpaces.js";
+import { readProfile } from "../app/utils/color/readProfile.js";
 import { rebuildJpeg } from "../app/utils/jpeg/rebuild.js";
 import {
   ADOBE,

@@ -1,6 +1,6 @@
 import { pickerHidesLocation } from "../device/photoPicker";
 import { isChecked } from "../utils/conversion/jobItem";
-import { comparisonRows } from "../utils/conversion/resultText";
+import { comparisonRows } from "../wording/resultText";
 import ComparisonTable from "./ComparisonTable";
 import IconLine from "./IconLine";
 import PhotoHeading from "./PhotoHeading";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { isChecked, isDone } from "../utils/conversion/jobItem";
-import { sizeLine } from "../utils/conversion/resultText";
+import { sizeLine } from "../wording/resultText";
 import Badge from "./Badge";
 import Label from "./Label";
 import useStyles from "./PhotoHeading.styles";

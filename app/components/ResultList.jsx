@@ -2,7 +2,7 @@ import { FlatList, View } from "react-native";
 import useAnnouncement from "../hooks/useAnnouncement";
 import { useJobStore } from "../stores/jobStore";
 import { isChecked } from "../utils/conversion/jobItem";
-import { summaryLine } from "../utils/conversion/resultText";
+import { summaryLine } from "../wording/resultText";
 import { nameWithLimits } from "../utils/presets/limits";
 import Button from "./Button";
 import Label from "./Label";

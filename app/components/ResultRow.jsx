@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { View } from "react-native";
 import { displayName, isDone } from "../utils/conversion/jobItem";
-import { resultLines } from "../utils/conversion/resultText";
+import { resultLines } from "../wording/resultText";
 import Checkbox from "./Checkbox";
 import Icon from "./Icon";
 import IconLine from "./IconLine";

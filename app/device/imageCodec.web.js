@@ -1,6 +1,6 @@
 import { Asset } from "expo-asset";
 import { Failure } from "../utils/failures";
-import { spaceOfPrimariesCode, SRGB, STANDARD_SPACES } from "../utils/jpeg/colorSpaces";
+import { spaceOfPrimariesCode, SRGB, STANDARD_SPACES } from "../utils/color/colorSpaces";
 import { pickedFiles } from "./web/pickedFiles";
 
 const heifWasmUrl = () =>

@@ -1,6 +1,6 @@
 // An ImageCodec with no pixels, and storage in memory, for testing the job alone.
 import { fitWithin } from "../../app/utils/conversion/sizing.js";
-import { SRGB } from "../../app/utils/jpeg/colorSpaces.js";
+import { SRGB } from "../../app/utils/color/colorSpaces.js";
 import { join, segment } from "../fileParts.js";
 
 /** A well-formed JPEG that states a size and holds `scanBytes` of filler. */

@@ -1,7 +1,7 @@
 import createLibheif from "libheif-js/libheif-wasm/libheif";
 import { pixelsOf } from "../../utils/conversion/sizing";
 import { Failure, failingAs } from "../../utils/failures";
-import { HDR_TRANSFERS } from "../../utils/jpeg/colorSpaces";
+import { HDR_TRANSFERS } from "../../utils/color/colorSpaces";
 import { toneMapToSrgb } from "../../utils/pixels/toneMap";
 
 // libheif decodes at full size, inside WebAssembly's 2 GB.

@@ -1,7 +1,7 @@
 import { textAt } from "../bytes.js";
 import { failingAs, REASONS } from "../failures.js";
 import { checkJpeg } from "../jpeg/checker.js";
-import { chooseProfile } from "../jpeg/chooseProfile.js";
+import { chooseProfile } from "../color/chooseProfile.js";
 import { rebuildJpeg } from "../jpeg/rebuild.js";
 import { admitFile, describeSource } from "../source/describeSource.js";
 import { SNIFF_BYTES } from "../source/sniffFormat.js";

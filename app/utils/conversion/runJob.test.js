@@ -2,7 +2,7 @@ import { fixedCodec, jpegOfSize, memoryFiles } from "../../../testing/fakes/fixe
 import { comment, withSegments } from "../../../testing/fileParts.js";
 import { REASONS } from "../failures.js";
 import { pendingItem } from "./jobItem.js";
-import { resultLines, summaryLine } from "./resultText.js";
+import { resultLines, summaryLine } from "../../wording/resultText.js";
 import { runJob } from "./runJob.js";
 
 const PRESET = { name: "Test", maxLongEdgePx: null, maxBytes: 20480 };

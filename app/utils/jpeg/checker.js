@@ -1,4 +1,4 @@
-import { readJpegFindings } from "../source/jpegFindings.js";
+import { readJpegFindings } from "./findings.js";
 import { embeddedProfile } from "./profileChunks.js";
 import { segmentProblems } from "./segmentRules.js";
 import { ofKind, readFrame, readSegments } from "./segments.js";

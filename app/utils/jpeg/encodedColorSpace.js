@@ -1,5 +1,5 @@
 import { Failure, REASONS } from "../failures.js";
-import { SRGB } from "./colorSpaces.js";
+import { SRGB } from "../color/colorSpaces.js";
 import { embeddedProfile } from "./profileChunks.js";
 import { readFrame, readSegments } from "./segments.js";
 

@@ -1,5 +1,5 @@
 import { concatBytes } from "../bytes.js";
-import { readProfile } from "./readProfile.js";
+import { readProfile } from "../color/readProfile.js";
 import { IDENTIFIERS, ofKind, writeAppSegment } from "./segments.js";
 
 const NUMBER_AT = IDENTIFIERS.profile.length;

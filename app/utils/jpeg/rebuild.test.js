@@ -9,9 +9,9 @@ import {
 } from "../../../testing/fileParts.js";
 import { detailed } from "../../../testing/pictures.js";
 import { REASONS } from "../failures.js";
-import { buildProfile } from "./buildProfile.js";
+import { buildProfile } from "../color/buildProfile.js";
 import { checkJpeg } from "./checker.js";
-import { SRGB } from "./colorSpaces.js";
+import { SRGB } from "../color/colorSpaces.js";
 import { rebuildJpeg } from "./rebuild.js";
 
 const SIZE = { width: 48, height: 32 };

@@ -5,7 +5,7 @@
 import { hasTextAt, textAt, viewOf } from "../bytes.js";
 import { inflateUpTo } from "../inflate.js";
 import { pngChunks, readPngHeader } from "../pixels/pngChunks.js";
-import { MAX_METADATA_BYTES } from "./tags.js";
+import { MAX_METADATA_BYTES } from "../metadata/tags.js";
 
 const ALPHA_ITEM = /hevc:2015:auxid:1|auxiliary:alpha/;
 

@@ -1,17 +1,17 @@
 import { hasTextAt } from "../bytes.js";
 import { Failure, failingAs, REASONS } from "../failures.js";
 import { embeddedProfile } from "../jpeg/profileChunks.js";
-import { readProfile } from "../jpeg/readProfile.js";
+import { readProfile } from "../color/readProfile.js";
 import { ofKind, readFrame, readSegments } from "../jpeg/segments.js";
 import { reachesEnd } from "../jpeg/walk.js";
 import { MB } from "../units.js";
 import { CONTAINER_READERS } from "./containers.js";
-import { combinedFindings, findingsOf } from "./findings.js";
-import { readJpegFindings } from "./jpegFindings.js";
+import { combinedFindings, findingsOf } from "../metadata/findings.js";
+import { readJpegFindings } from "../jpeg/findings.js";
 import { turnedSize } from "./orientation.js";
 import { tagsInPngText } from "./pngText.js";
 import { sniffFormat } from "./sniffFormat.js";
-import { readTagsAsync } from "./tags.js";
+import { readTagsAsync } from "../metadata/tags.js";
 
 const MAX_MEGABYTES = 200;
 const MAX_MEGAPIXELS = 250;

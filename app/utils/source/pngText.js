@@ -1,6 +1,6 @@
 import { bytesOf } from "../bytes.js";
 import { wrapAsJpeg, writeAppSegment } from "../jpeg/segments.js";
-import { readTags } from "./tags.js";
+import { readTags } from "../metadata/tags.js";
 
 // libvips, ImageMagick, GIMP and ExifTool keep metadata in PNG text chunks, some of it in forms
 // that ExifReader returns as plain text. Each is handed back to it in a wrapping that it knows.

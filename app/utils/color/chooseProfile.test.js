@@ -11,7 +11,7 @@ import {
 import { REASONS } from "../failures.js";
 import { buildProfile } from "./buildProfile.js";
 import { chooseProfile } from "./chooseProfile.js";
-import { encodedColorSpace } from "./encodedColorSpace.js";
+import { encodedColorSpace } from "../jpeg/encodedColorSpace.js";
 import { DISPLAY_P3, SRGB, STANDARD_SPACES } from "./colorSpaces.js";
 import { readProfile } from "./readProfile.js";
 

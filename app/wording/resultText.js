@@ -1,7 +1,7 @@
-import { FORMAT_NAMES } from "../source/sniffFormat.js";
-import { describeOrientation } from "../source/orientation.js";
-import { countOf, formatDimensions, formatKilobytes } from "../units.js";
-import { isChecked, isDone } from "./jobItem.js";
+import { FORMAT_NAMES } from "../utils/source/sniffFormat.js";
+import { describeOrientation } from "../utils/source/orientation.js";
+import { countOf, formatDimensions, formatKilobytes } from "../utils/units.js";
+import { isChecked, isDone } from "../utils/conversion/jobItem.js";
 
 const LOW_QUALITY = 30;
 

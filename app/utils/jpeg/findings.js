@@ -1,8 +1,8 @@
 import { textAt } from "../bytes.js";
-import { ofKind, readSegments, wrapAsJpeg } from "../jpeg/segments.js";
-import { segmentBytes } from "../jpeg/walk.js";
-import { combinedFindings, findingsOf, XMP_HINTS } from "./findings.js";
-import { readTags } from "./tags.js";
+import { ofKind, readSegments, wrapAsJpeg } from "./segments.js";
+import { segmentBytes } from "./walk.js";
+import { combinedFindings, findingsOf, XMP_HINTS } from "../metadata/findings.js";
+import { readTags } from "../metadata/tags.js";
 
 // Cameras of the 1990s wrote their data as text into APP12.
 const PICTURE_INFO = /\[(picture|camera) info\]|TimeDate=/;
