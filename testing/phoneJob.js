@@ -8,7 +8,7 @@ import { filesIn, phone } from "./fakes/phone";
 export async function convertOnPhone(preset, photos) {
   phone.photosToPick = photos;
   await useJobStore.getState().start(await pickPhotos(), preset);
-  return useJobStore.getState().job.items;
+  return useJobStore.getState().jobs[0].items;
 }
 
 export const outputOf = (item) => fs.readFileSync(fileURLToPath(item.outputPath));

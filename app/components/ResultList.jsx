@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { FlatList, View } from "react-native";
 import useAnnouncement from "../hooks/useAnnouncement";
 import { useJobStore } from "../stores/jobStore";
@@ -13,7 +14,7 @@ const ROWS_AT_ONCE = 10;
 
 export default function ResultList({ job, openId, onOpen }) {
   const styles = useStyles();
-  const toggle = useJobStore((state) => state.toggle);
+  const toggle = useCallback((itemId) => useJobStore.getState().toggle(job.id, itemId), [job.id]);
   const selectWhere = useJobStore((state) => state.selectWhere);
   const { items, presetSnapshot } = job;
   const summary = summaryLine(items);
@@ -35,9 +36,9 @@ export default function ResultList({ job, openId, onOpen }) {
           kind="quiet"
           label="Select all"
           // A file that is not checked is only ever selected by a tap on its own checkbox.
-          onPress={() => selectWhere((item) => item.selected || isChecked(item))}
+          onPress={() => selectWhere(job.id, (item) => item.selected || isChecked(item))}
         />
-        <Button kind="quiet" label="Select none" onPress={() => selectWhere(() => false)} />
+        <Button kind="quiet" label="Select none" onPress={() => selectWhere(job.id, () => false)} />
       </View>
     </View>
   );

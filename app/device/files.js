@@ -1,4 +1,6 @@
 import { File, FileMode } from "expo-file-system";
+import { nameClaimer } from "../utils/conversion/freeName";
+import { fingerprint } from "./fingerprint";
 import {
   cacheFolder,
   deleteCachedCopy,
@@ -22,11 +24,15 @@ export const files = {
   readSource: readBytes,
   discardSource: deleteCachedCopy,
 
-  async outputNames() {
+  /** Never replaces a file, so the `name` that comes back with the `path` may carry a counter. */
+  async writeOutput(wantedName, bytes) {
     const folder = cacheFolder("outputs");
-    return folder.exists ? folder.list().map(({ name }) => name) : [];
+    const name = nameClaimer(folder.exists ? folder.list().map(({ name }) => name) : [])(
+      wantedName,
+    );
+    return { name, path: await writeToCache("outputs", name, bytes) };
   },
-  writeOutput: (name, bytes) => writeToCache("outputs", name, bytes),
+  fingerprint,
   readOutput: readBytes,
   hasOutput: async (path) => new File(path).exists,
 

@@ -133,7 +133,7 @@ test("a source outside the app's cache is never deleted", async () => {
   const original = path.join(phone.root, "cache-of-another-app.jpg");
   fs.writeFileSync(original, bytes);
   await useJobStore.getState().start([{ name: "a.jpg", uri: pathToFileURL(original).href }], EMAIL);
-  expect(useJobStore.getState().job.items[0].state).toBe("done");
+  expect(useJobStore.getState().jobs[0].items[0].state).toBe("done");
   expect(fs.readFileSync(original).equals(bytes)).toBe(true);
 });
 

@@ -1,3 +1,5 @@
+import { nameClaimer } from "../utils/conversion/freeName";
+import { fingerprint } from "./fingerprint";
 import { pickedFiles } from "./web/pickedFiles";
 
 const OUTPUTS = "outputs";
@@ -19,13 +21,9 @@ export const files = {
   readSource: (uri) => readBlob(pickedFiles.get(uri)),
   discardSource: (uri) => pickedFiles.delete(uri),
 
-  async outputNames() {
-    const names = [];
-    for await (const name of (await outputsFolder()).keys()) names.push(name);
-    return names;
-  },
-  async writeOutput(name, bytes) {
+  async writeOutput(wantedName, bytes) {
     const folder = await outputsFolder();
+    const name = nameClaimer(await Array.fromAsync(folder.keys()))(wantedName);
     const handle = await folder.getFileHandle(name, { create: true });
     let stream;
     try {
@@ -37,8 +35,9 @@ export const files = {
       await folder.removeEntry(name);
       throw error;
     }
-    return name;
+    return { name, path: name };
   },
+  fingerprint,
   readOutput: async (path) => readBlob(await outputFile(path)),
   hasOutput: (path) => outputFile(path).then(Boolean, () => false),
 

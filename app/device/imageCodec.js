@@ -1,17 +1,9 @@
 import { SaveFormat } from "expo-image-manipulator";
-import { longEdgeOf, settleSize } from "../utils/conversion/sizing";
 import { failingAs, REASONS } from "../utils/failures";
 import { encodedColorSpace } from "../utils/jpeg/encodedColorSpace";
-import { consuming, decodeWithin, resize, saveAsBytes } from "./phone/nativeImages";
+import { decodeOriginal } from "./phone/decodeOriginal";
+import { resize, saveAsBytes } from "./phone/nativeImages";
 import { isTransparentAnywhere, onWhite } from "./phone/whiteBackground";
-
-async function decode(source, maxEdge) {
-  // A tighter bound would ask the decoder for a thin strip that is less than one pixel high.
-  const thinnestBound = Math.ceil(longEdgeOf(source) / Math.min(source.width, source.height));
-  const decoded = await decodeWithin(source.uri, Math.max(maxEdge, thinnestBound));
-  // Also when the size stays: only a resize makes iOS redraw HDR pixels into a standard range.
-  return consuming(decoded, () => resize(decoded, settleSize(source, decoded, maxEdge)));
-}
 
 async function withoutTransparency(image) {
   let isKept = false;
@@ -26,7 +18,7 @@ async function withoutTransparency(image) {
 /** The phones' ImageCodec. */
 export const imageCodec = {
   async open(source, maxEdge) {
-    const decoded = await decode(source, maxEdge);
+    const decoded = await decodeOriginal(source, maxEdge);
     const full = source.mayHaveAlpha
       ? await failingAs(REASONS.notEncoded, () => withoutTransparency(decoded))
       : decoded;

@@ -1,5 +1,5 @@
 import { Directory, File } from "expo-file-system";
-import { nameClaimer } from "../utils/conversion/outputName";
+import { nameClaimer } from "../utils/conversion/freeName";
 import { writeWholeOrNothing } from "./phone/cacheFolders";
 
 /**

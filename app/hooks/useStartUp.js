@@ -16,7 +16,7 @@ export default function useStartUp(windowColor) {
 
   useEffect(() => {
     // Android can rebuild the screens while the app lives on, and a job's files with it.
-    const purging = useJobStore.getState().job ? null : files.purge();
+    const purging = useJobStore.getState().jobs.length > 0 ? null : files.purge();
     Promise.allSettled([purging, usePresetStore.getState().load()]).then(() => setLoaded(true));
   }, []);
 

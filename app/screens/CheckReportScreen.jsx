@@ -2,11 +2,12 @@ import { useEffect } from "react";
 import CheckReport from "../components/CheckReport";
 import Screen from "../components/Screen";
 import useIsWide from "../hooks/useIsWide";
-import { useJobStore } from "../stores/jobStore";
+import { jobWithId, useJobStore } from "../stores/jobStore";
 
 export default function CheckReportScreen({ navigation, route }) {
   const isWide = useIsWide();
-  const item = useJobStore(({ job }) => job.items.find(({ id }) => id === route.params.itemId));
+  const { jobId, itemId } = route.params;
+  const item = useJobStore(jobWithId(jobId)).items.find(({ id }) => id === itemId);
 
   // Once the window is wide enough, Results shows this report beside its list.
   useEffect(() => {

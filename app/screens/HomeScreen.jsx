@@ -19,7 +19,7 @@ import { presetInUse } from "../utils/presets/presetList";
 export default function HomeScreen({ navigation }) {
   const presets = usePresetStore((state) => state.presets);
   const selected = usePresetStore(presetInUse);
-  const hasResults = useJobStore(({ job }) => job !== null);
+  const lastJobId = useJobStore(({ jobs }) => jobs[0]?.id);
   const { choosePhotos, isPreparing, notice: pickNotice } = usePhotoPick();
   const { selectPreset, createPreset, restoreBuiltIns, notice } = usePresetActions();
 
@@ -80,13 +80,13 @@ export default function HomeScreen({ navigation }) {
         ) : (
           <NoPresets />
         )}
-        {hasResults && (
+        {lastJobId && (
           <ButtonRow>
             <Button
               icon="time-outline"
               label="Last results"
               disabled={isPreparing}
-              onPress={() => navigation.navigate("Results")}
+              onPress={() => navigation.navigate("Results", { jobId: lastJobId })}
             />
           </ButtonRow>
         )}

@@ -14,8 +14,9 @@ import useStyles from "./ProcessingScreen.styles";
 
 export default function ProcessingScreen({ navigation }) {
   const styles = useStyles();
-  const { job, currentIndex, photoProgress, isCancelling, cancel } = useJobStore();
-  const isConverting = isRunning({ job });
+  const { jobs, currentIndex, photoProgress, isCancelling, cancel } = useJobStore();
+  const [job] = jobs;
+  const isConverting = isRunning({ jobs });
   const position = `${currentIndex + 1} of ${job.items.length}`;
   const announced = useAnnouncement(`Photo ${position}`);
 
@@ -23,8 +24,8 @@ export default function ProcessingScreen({ navigation }) {
   usePreventRemove(isConverting, cancel);
 
   useEffect(() => {
-    if (!isConverting) navigation.replace("Results");
-  }, [isConverting, navigation]);
+    if (!isConverting) navigation.replace("Results", { jobId: job.id });
+  }, [isConverting, job.id, navigation]);
 
   const footer = (
     <Button

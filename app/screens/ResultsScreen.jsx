@@ -9,15 +9,16 @@ import ResultList from "../components/ResultList";
 import Screen from "../components/Screen";
 import useExport from "../hooks/useExport";
 import useIsWide from "../hooks/useIsWide";
-import { useJobStore } from "../stores/jobStore";
+import { jobWithId, useJobStore } from "../stores/jobStore";
 import { isDone } from "../utils/conversion/jobItem";
 import useStyles from "./ResultsScreen.styles";
 
-export default function ResultsScreen({ navigation }) {
+export default function ResultsScreen({ navigation, route }) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const job = useJobStore((state) => state.job);
-  const { shareSelected, saveSelected, isBusy, notice } = useExport();
+  const { jobId } = route.params;
+  const job = useJobStore(jobWithId(jobId));
+  const { shareSelected, saveSelected, isBusy, notice } = useExport(jobId);
   const [openId, setOpenId] = useState(null);
   const openItem = job.items.find((item) => item.id === openId && isDone(item));
   const canExport = !isBusy && job.items.some((item) => item.selected);
@@ -25,9 +26,9 @@ export default function ResultsScreen({ navigation }) {
   const open = useCallback(
     (itemId) => {
       setOpenId(itemId);
-      if (!isWide) navigation.navigate("CheckReport", { itemId });
+      if (!isWide) navigation.navigate("CheckReport", { jobId, itemId });
     },
-    [isWide, navigation],
+    [isWide, jobId, navigation],
   );
 
   const footer = (

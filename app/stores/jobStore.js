@@ -4,29 +4,37 @@ import { newId } from "../device/ids";
 import { imageCodec } from "../device/imageCodec";
 import { isDone, pendingItem } from "../utils/conversion/jobItem";
 import { runJob } from "../utils/conversion/runJob";
-import { REASONS } from "../utils/failures";
 
-export const isRunning = ({ job }) => job?.state === "running";
+export const isRunning = ({ jobs }) => jobs[0]?.state === "running";
+export const jobWithId =
+  (jobId) =>
+  ({ jobs }) =>
+    jobs.find(({ id }) => id === jobId);
 
 export const useJobStore = create((set, get) => {
-  const setItems = (update) =>
-    set(({ job }) => ({ job: { ...job, items: job.items.map(update) } }));
+  const setJob = (jobId, fieldsFor) =>
+    set(({ jobs }) => ({
+      jobs: jobs.map((job) => (job.id === jobId ? { ...job, ...fieldsFor(job) } : job)),
+    }));
+  const setItems = (jobId, update) => setJob(jobId, ({ items }) => ({ items: items.map(update) }));
 
   return {
-    job: null,
+    /** Every job since launch, newest first. Only the first can be running. */
+    jobs: [],
     currentIndex: 0,
     photoProgress: 0,
     isCancelling: false,
 
     async start(picks, preset) {
+      const id = newId();
       const items = picks.map((pick) => pendingItem(newId(), pick));
       const createdAt = new Date().toISOString();
-      set({
-        job: { id: newId(), presetSnapshot: preset, createdAt, state: "running", items },
+      set(({ jobs }) => ({
+        jobs: [{ id, presetSnapshot: preset, createdAt, state: "running", items }, ...jobs],
         currentIndex: 0,
         photoProgress: 0,
         isCancelling: false,
-      });
+      }));
       await runJob({
         items,
         preset,
@@ -35,30 +43,24 @@ export const useJobStore = create((set, get) => {
         isCancelled: () => get().isCancelling,
         onProgress: (currentIndex, photoProgress) => set({ currentIndex, photoProgress }),
         onItem: (changed, fields) =>
-          setItems((item, index) => (index === changed ? { ...item, ...fields } : item)),
+          setItems(id, (item, index) => (index === changed ? { ...item, ...fields } : item)),
       });
-      set(({ job, isCancelling }) => ({
-        job: { ...job, state: isCancelling ? "cancelled" : "done" },
-      }));
+      setJob(id, () => ({ state: get().isCancelling ? "cancelled" : "done" }));
     },
 
     cancel: () => set({ isCancelling: true }),
 
-    toggle: (id) =>
-      setItems((item) => (item.id === id ? { ...item, selected: !item.selected } : item)),
-    selectWhere: (isSelected) =>
-      setItems((item) => ({ ...item, selected: isDone(item) && isSelected(item) })),
+    toggle: (jobId, itemId) =>
+      setItems(jobId, (item) =>
+        item.id === itemId ? { ...item, selected: !item.selected } : item,
+      ),
+    selectWhere: (jobId, isSelected) =>
+      setItems(jobId, (item) => ({ ...item, selected: isDone(item) && isSelected(item) })),
 
-    /** Fails the selected rows whose files the system has cleared, and returns how many. */
-    async dropMissingOutputs() {
-      const selected = get().job.items.filter((item) => item.selected);
-      const exists = await Promise.all(selected.map((item) => files.hasOutput(item.outputPath)));
-      const missing = selected.filter((_, index) => !exists[index]).map(({ id }) => id);
-      const gone = { state: "failed", error: REASONS.outputGone, selected: false };
-      if (missing.length > 0) {
-        setItems((item) => (missing.includes(item.id) ? { ...item, ...gone } : item));
-      }
-      return missing.length;
-    },
+    /** Fails finished rows afterwards, as when their files are gone. */
+    failItems: (jobId, itemIds, error) =>
+      setItems(jobId, (item) =>
+        itemIds.includes(item.id) ? { ...item, state: "failed", error, selected: false } : item,
+      ),
   };
 });

@@ -75,8 +75,8 @@ export function memoryFiles(sources) {
     }),
     readSource: async (uri) => copies.get(uri),
     discardSource: (uri) => copies.delete(uri),
-    outputNames: async () => [...outputs.keys()],
-    writeOutput: async (name, bytes) => outputs.set(name, bytes) && name,
+    fingerprint: async (bytes) => bytes.join(),
+    writeOutput: async (name, bytes) => outputs.set(name, bytes) && { name, path: name },
     readOutput: async (name) => outputs.get(name),
   };
 }

@@ -31,7 +31,7 @@ export async function fitPhoto({ source, preset, codec, beforeEncode }) {
   async function encode({ width, height }, quality) {
     beforeEncode();
     const { bytes, colorSpace } = await image.encode(width, height, quality);
-    return rebuildJpeg(bytes, chooseProfile(colorSpace, source.profile));
+    return rebuildJpeg(bytes, chooseProfile(colorSpace, source.profile, preset.maxBytes));
   }
 
   try {
@@ -48,17 +48,19 @@ async function readBack(path, expectedSize, files) {
   const stored = await files.readOutput(path).catch(() => null);
   const check = checkJpeg(stored ?? new Uint8Array(), expectedSize);
   if (!stored) check.problems = ["The finished file could not be read back."];
-  return { check, outputBytes: stored?.length ?? 0 };
+  const outputFingerprint = stored && (await files.fingerprint(stored));
+  return { check, outputBytes: stored?.length ?? 0, outputFingerprint };
 }
 
 /** Step 3: write, read back and check. Returns the finished item's fields. */
 export async function storePhoto({ fit, name, preset, files }) {
-  const outputPath = await failingAs(REASONS.notWritten, () => files.writeOutput(name, fit.file));
-  const { check, outputBytes } = await readBack(outputPath, fit.size, files);
+  const output = await failingAs(REASONS.notWritten, () => files.writeOutput(name, fit.file));
+  const { check, outputBytes, outputFingerprint } = await readBack(output.path, fit.size, files);
 
   return {
-    outputPath,
-    outputName: name,
+    outputPath: output.path,
+    outputName: output.name,
+    outputFingerprint,
     outputWidth: check.readWidth,
     outputHeight: check.readHeight,
     outputBytes,

@@ -11,14 +11,17 @@ export const pendingItem = (id, { name, uri }) => ({
   sourceHadCameraOrTime: false,
   sourceProfile: null,
   sourceOrientation: null,
+  sourceDetails: null,
   state: "pending",
   outputPath: null,
   outputName: null,
   outputWidth: 0,
   outputHeight: 0,
   outputBytes: 0,
+  outputFingerprint: null,
   finalQuality: 0,
   reducedEdgePx: null,
+  isCapped: false,
   targetMet: false,
   previewUri: null,
   check: null,
@@ -35,6 +38,7 @@ export const sourceFields = (source) => ({
   sourceHadCameraOrTime: source.hasCameraOrTime,
   sourceProfile: source.profile?.name ?? null,
   sourceOrientation: source.orientation,
+  sourceDetails: source.details,
 });
 
 export const isDone = (item) => item.state === "done";

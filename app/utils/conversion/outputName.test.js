@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
-import { nameClaimer, outputName } from "./outputName.js";
+import { nameClaimer } from "./freeName.js";
+import { outputName } from "./outputName.js";
 
 test.each([
   ["IMG_0042.HEIC", "IMG_0042"],

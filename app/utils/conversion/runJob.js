@@ -1,7 +1,7 @@
 import { reasonFor, REASONS } from "../failures.js";
 import { fitPhoto, readSource, storePhoto } from "./convertPhoto.js";
 import { sourceFields } from "./jobItem.js";
-import { nameClaimer, outputName } from "./outputName.js";
+import { outputName } from "./outputName.js";
 import { MAX_PIXELS, pixelsOf } from "./sizing.js";
 
 const PHOTOS_AHEAD = 2;
@@ -28,7 +28,6 @@ async function waitForRoom(source, photosBefore) {
  * but only the current one is stored. A photo that fails gets its reason, and the job goes on.
  */
 export async function runJob({ items, preset, codec, files, isCancelled, onItem, onProgress }) {
-  const claimName = nameClaimer(await files.outputNames().catch(() => []));
   const progress = items.map(() => PROGRESS.atStart);
   const upcoming = [];
   let current = 0;
@@ -61,7 +60,7 @@ export async function runJob({ items, preset, codec, files, isCancelled, onItem,
     onProgress(current, progress[current]);
     try {
       const fit = await photo.fit;
-      const name = claimName(outputName(items[current].sourceName, preset.name));
+      const name = outputName(items[current].sourceName, preset.name);
       const stored = await storePhoto({ fit, name, preset, files });
       return { ...sourceFields(await photo.source), ...stored, state: "done" };
     } catch (error) {

@@ -6,12 +6,10 @@ import { ofKind, readFrame, readSegments } from "../jpeg/segments.js";
 import { reachesEnd } from "../jpeg/walk.js";
 import { MB } from "../units.js";
 import { CONTAINER_READERS } from "./containers.js";
-import { combinedFindings, findingsOf } from "../metadata/findings.js";
+import { readContainerFindings } from "./containerFindings.js";
 import { readJpegFindings } from "../jpeg/findings.js";
 import { turnedSize } from "./orientation.js";
-import { tagsInPngText } from "./pngText.js";
 import { sniffFormat } from "./sniffFormat.js";
-import { readTagsAsync } from "../metadata/tags.js";
 
 const MAX_MEGABYTES = 200;
 const MAX_MEGAPIXELS = 250;
@@ -35,11 +33,10 @@ function readJpeg(bytes) {
 }
 
 async function readContainer(bytes, format) {
-  const tags = await readTagsAsync(bytes);
+  const { tags, findings } = await readContainerFindings(bytes, format);
   const { profileBytes, ...container } = await failingAs(REASONS.truncated, () =>
     CONTAINER_READERS[format](bytes, tags),
   );
-  const findings = combinedFindings([tags, ...tagsInPngText(tags)].map(findingsOf));
   return { ...findings, ...container, profile: profileBytes && readProfile(profileBytes) };
 }
 
@@ -81,6 +78,7 @@ export async function describeSource(bytes, format) {
     mayHaveAlpha: Boolean(file.mayHaveAlpha),
     hasLocation: file.hasLocation,
     hasCameraOrTime: file.hasCameraOrTime,
+    details: file.details,
     profile: file.profile ?? null,
   };
 }
