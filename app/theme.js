@@ -2,6 +2,7 @@ import { Platform, StyleSheet, useColorScheme } from "react-native";
 
 const AMBER = "#ffaa00";
 
+// Fills are `action`, outlined in `accent` where no text sits on them. `accent` never fills.
 const PALETTES = {
   dark: {
     ground: "#000000",
@@ -13,7 +14,6 @@ const PALETTES = {
     muted: "#adadad",
     accent: AMBER,
     accentWash: "#ffaa001f",
-    onAccent: "#000000",
     action: AMBER,
     onAction: "#000000",
     good: "#6fdc96",
@@ -31,7 +31,6 @@ const PALETTES = {
     muted: "#575757",
     accent: "#8a5000",
     accentWash: "#ffaa0024",
-    onAccent: "#ffffff",
     action: AMBER,
     onAction: "#000000",
     good: "#14692f",

@@ -8,7 +8,7 @@ export default function Checkbox({ label, checked, ...props }) {
   return (
     <Tappable {...props} role="checkbox" aria-label={label} checked={checked} style={styles.target}>
       <View style={[styles.box, checked && styles.ticked]}>
-        {checked && <Icon name="checkmark" size={18} tone="onAccent" />}
+        {checked && <Icon name="checkmark" size={18} tone="onAction" />}
       </View>
     </Tappable>
   );

@@ -11,5 +11,5 @@ export default themedStyles((colors) => ({
     borderWidth: 2,
     borderColor: colors.outline,
   },
-  ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  ticked: { borderColor: colors.accent, backgroundColor: colors.action },
 }));

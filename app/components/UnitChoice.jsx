@@ -16,7 +16,7 @@ export default function UnitChoice({ value, onChange }) {
           onPress={() => onChange(unit)}
           style={[styles.unit, unit === value && styles.selected]}
         >
-          <Label font="heading" tone={unit === value ? "onAccent" : "muted"}>
+          <Label font="heading" tone={unit === value ? "onAction" : "muted"}>
             {unit}
           </Label>
         </Tappable>
