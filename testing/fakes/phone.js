@@ -29,6 +29,7 @@ export function resetPhone(platform) {
     hasMultiShare: true,
     writesUntilFull: Infinity,
     isOutOfMemory: false,
+    maxImagePixels: Infinity,
     onSave: null,
 
     pickerLaunches: [],
