@@ -1,8 +1,9 @@
 import { settleSize } from "../../utils/conversion/sizing";
 import { Failure } from "../../utils/failures";
-import { axesOf, turnedSize } from "../../utils/source/orientation";
+import { turnedSize } from "../../utils/source/orientation";
 import { decodeHeic } from "./decodeHeic";
 import { decodeInBrowser } from "./decodeInBrowser";
+import { axesOf } from "./turning";
 
 let full = null;
 let smaller = null;

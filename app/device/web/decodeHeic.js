@@ -1,7 +1,6 @@
 import createLibheif from "libheif-js/libheif-wasm/libheif";
 import { pixelsOf } from "../../utils/conversion/sizing";
 import { Failure, failingAs } from "../../utils/failures";
-import { HDR_TRANSFERS } from "../../utils/color/colorSpaces";
 import { toneMapToSrgb } from "../../utils/pixels/toneMap";
 
 // libheif decodes at full size, inside WebAssembly's 2 GB.
@@ -19,19 +18,6 @@ function succeeded(result) {
   return result;
 }
 
-// The wrapper has no call for the nclx color description, so this goes through the C interface:
-// a heif_error of three words comes back, then a pointer to { version, primaries, transfer, … }.
-function readColorCodes(handle) {
-  const out = libheif._malloc(16);
-  libheif._heif_image_handle_get_nclx_color_profile(out, handle.$$.ptr, out + 12);
-  const [errorCode, , , nclx] = libheif.HEAPU32.slice(out / 4, out / 4 + 4);
-  libheif._free(out);
-  if (errorCode) return {};
-  const [, primariesCode, transferCode] = libheif.HEAPU32.slice(nclx / 4, nclx / 4 + 3);
-  libheif._heif_nclx_color_profile_free(nclx);
-  return { primariesCode, transfer: HDR_TRANSFERS[transferCode] };
-}
-
 function copyRows({ data, stride, width, height }, Samples) {
   const samples = new Samples(width * height * 4);
   const bytes = new Uint8Array(samples.buffer);
@@ -42,8 +28,15 @@ function copyRows({ data, stride, width, height }, Samples) {
   return samples;
 }
 
-async function decodePixels(handle, { primariesCode, transfer }) {
-  const chroma = transfer
+function unpremultiply(samples, maxSample) {
+  for (let at = 0; at < samples.length; at += 4) {
+    const gain = maxSample / (samples[at + 3] || maxSample);
+    for (let i = at; i < at + 3; i += 1) samples[i] = Math.min(maxSample, samples[i] * gain);
+  }
+}
+
+async function decodePixels(handle, { hdr, primariesCode, isPremultiplied }) {
+  const chroma = hdr
     ? libheif.heif_chroma_interleaved_RRGGBBAA_LE
     : libheif.heif_chroma_interleaved_RGBA;
   const { image, channels } = succeeded(
@@ -52,19 +45,19 @@ async function decodePixels(handle, { primariesCode, transfer }) {
   try {
     const [plane] = channels;
     const bitDepth = plane.bits_per_pixel;
-    const pixels = transfer
-      ? toneMapToSrgb(copyRows(plane, Uint16Array), { bitDepth, transfer, primariesCode })
-      : copyRows(plane, Uint8ClampedArray);
+    const samples = copyRows(plane, hdr ? Uint16Array : Uint8ClampedArray);
+    if (isPremultiplied) unpremultiply(samples, hdr ? 2 ** bitDepth - 1 : 255);
+    const pixels = hdr ? toneMapToSrgb(samples, { bitDepth, ...hdr }) : samples;
     const size = { width: plane.width, height: plane.height };
     const picture = await createImageBitmap(new ImageData(pixels, size.width, size.height));
-    return { picture, size, primariesCode, isToneMapped: Boolean(transfer) };
+    return { picture, size, primariesCode, isToneMapped: Boolean(hdr) };
   } finally {
     libheif.heif_image_release(image);
   }
 }
 
 /** Returns the upright `picture` and its `size`, in the file's own colors unless `isToneMapped`. */
-export async function decodeHeic({ file, source, profileHdr, heifWasmUrl }) {
+export async function decodeHeic({ file, source, heifWasmUrl }) {
   if (pixelsOf(source) > MAX_MEGAPIXELS * 1e6) {
     throw new Failure(
       `The photo is too large for a browser: the limit for HEIC is ${MAX_MEGAPIXELS} megapixels`,
@@ -77,7 +70,7 @@ export async function decodeHeic({ file, source, profileHdr, heifWasmUrl }) {
   try {
     succeeded(libheif.heif_context_read_from_memory(context, bytes));
     handle = succeeded(libheif.heif_js_context_get_primary_image_handle(context));
-    return await decodePixels(handle, profileHdr ?? readColorCodes(handle));
+    return await decodePixels(handle, source);
   } finally {
     if (handle) libheif.heif_image_handle_release(handle);
     libheif.heif_context_free(context);

@@ -66,8 +66,11 @@ const isSameSpace = (a, b) =>
 export const asStandardSpace = (space) =>
   STANDARD_SPACES.find((standard) => isSameSpace(space, standard)) ?? space;
 
-// Code points of ITU-T H.273, as HEIF's nclx box and ICC's cicp tag use them.
-export const HDR_TRANSFERS = { 16: "pq", 18: "hlg" };
+// Code points of ITU-T H.273, as HEIF's nclx box, PNG's cICP chunk and ICC's cicp tag use them.
+const HDR_TRANSFERS = { 16: "pq", 18: "hlg" };
+
+export const hdrOfCodes = ({ primariesCode, transferCode } = {}) =>
+  transferCode in HDR_TRANSFERS ? { transfer: HDR_TRANSFERS[transferCode], primariesCode } : null;
 
 /** The video standards close to sRGB are shown as sRGB by photo viewers, and so here. */
 export const spaceOfPrimariesCode = (code) => ({ 9: BT2020, 12: DISPLAY_P3 })[code] ?? SRGB;

@@ -1,7 +1,7 @@
 import { hasTextAt, textAt, viewOf } from "../bytes.js";
 import {
   asStandardSpace,
-  HDR_TRANSFERS,
+  hdrOfCodes,
   PARAMETER_COUNTS,
   parametricCurve,
   STANDARD_SPACES,
@@ -91,11 +91,12 @@ function readText(tag) {
 }
 
 // Profiles from before ICC's cicp tag only say so in their description.
+const HDR_IN_DESCRIPTION = { pq: /\bPQ\b|(\bST|SMPTE)[ .-]?2084\b/, hlg: /\bHLG\b/ };
+
 function readHdr(cicp, description) {
-  const named = description.match(/\b(PQ|HLG)\b/)?.[0].toLowerCase();
-  const described = /2084/.test(description) ? "pq" : named;
-  const transfer = HDR_TRANSFERS[cicp?.[9]] ?? described;
-  return transfer ? { transfer, primariesCode: cicp?.[8] } : null;
+  if (cicp) return hdrOfCodes({ primariesCode: cicp[8], transferCode: cicp[9] });
+  const transfer = ["pq", "hlg"].find((name) => HDR_IN_DESCRIPTION[name].test(description));
+  return transfer ? { transfer } : null;
 }
 
 /**

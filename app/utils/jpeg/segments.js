@@ -1,5 +1,5 @@
 import { bytesOf, concatBytes, hasTextAt, uint16, viewOf } from "../bytes.js";
-import { STRAY, TRAILER, UNREAD, walkJpeg } from "./walk.js";
+import { STRAY, TRAILER, UNREAD, walkHeader, walkJpeg } from "./walk.js";
 
 export const IDENTIFIERS = { jfif: "JFIF\0", profile: "ICC_PROFILE\0", adobe: "Adobe" };
 
@@ -40,6 +40,8 @@ function identify(segment) {
 
 /** The marker walk, with each segment's `kind` and `label`. */
 export const readSegments = (bytes) => walkJpeg(bytes).map(identify);
+
+export const readHeaderSegments = (bytes) => walkHeader(bytes).map(identify);
 
 export const ofKind = (segments, ...kinds) => segments.filter(({ kind }) => kinds.includes(kind));
 

@@ -7,6 +7,7 @@ export const UNREAD = "Unread";
 const MAX_SEGMENTS = 10000;
 
 const FIRST_CODE = 0xc0;
+const SOS_CODE = 0xda;
 const SINGLE_NAMES = {
   0xc4: "DHT",
   0xc8: "JPG",
@@ -85,6 +86,17 @@ export function walkJpeg(bytes) {
     else segment = readSegment(bytes, offset);
     segments.push(segment);
     offset += segment.lengthBytes;
+  }
+  return segments;
+}
+
+/** The segments before the first scan, which are found without reading the picture data. */
+export function walkHeader(bytes) {
+  const segments = [];
+  let offset = 0;
+  while (offset < bytes.length && !(bytes[offset] === 0xff && bytes[offset + 1] === SOS_CODE)) {
+    segments.push(readSegment(bytes, offset));
+    offset += segments.at(-1).lengthBytes;
   }
   return segments;
 }

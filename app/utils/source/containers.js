@@ -6,20 +6,7 @@ import { hasTextAt, textAt, viewOf } from "../bytes.js";
 import { inflateUpTo } from "../inflate.js";
 import { pngChunks, readPngHeader } from "../pixels/pngChunks.js";
 import { MAX_METADATA_BYTES } from "../metadata/tags.js";
-
-const ALPHA_ITEM = /hevc:2015:auxid:1|auxiliary:alpha/;
-
-const sizeIn = (group) => ({
-  width: group?.["Image Width"]?.value,
-  height: group?.["Image Height"]?.value,
-});
-
-const blocksOf = (tags, type) => (tags.metadataRange?.blocks ?? []).filter((b) => b.type === type);
-
-function profileBlock(bytes, tags, headerBytes) {
-  const [block] = blocksOf(tags, "icc");
-  return block && bytes.slice(block.start + headerBytes, block.end);
-}
+import { readHeif } from "./heif.js";
 
 function inflatePngProfile({ data }) {
   try {
@@ -33,6 +20,7 @@ function inflatePngProfile({ data }) {
 function png(bytes) {
   const chunks = pngChunks(bytes);
   const find = (type) => chunks.find((chunk) => chunk.type === type);
+  const cicp = find("cICP")?.data;
   const { width, height, hasAlpha } = readPngHeader(bytes);
   return {
     width,
@@ -40,8 +28,20 @@ function png(bytes) {
     isWhole: Boolean(find("IEND")),
     mayHaveAlpha: hasAlpha || Boolean(find("tRNS")),
     profileBytes: find("iCCP") && inflatePngProfile(find("iCCP")),
-    hiddenBlocks: chunks.filter(({ type }) => type === "eXIf"),
+    colorCodes: cicp && { primariesCode: cicp[0], transferCode: cicp[1] },
   };
+}
+
+export function riffChunks(bytes) {
+  const chunks = [];
+  const view = viewOf(bytes);
+  const fileEnd = Math.min(bytes.length, view.getUint32(4, true) + 8);
+  for (let start = 12; start + 8 <= fileEnd;) {
+    const end = start + 8 + view.getUint32(start + 4, true);
+    chunks.push({ type: textAt(bytes, start, 4), start, data: bytes.subarray(start + 8, end) });
+    start = end + (end & 1);
+  }
+  return chunks;
 }
 
 function webpPicture(bytes, { riff }) {
@@ -61,36 +61,10 @@ function webpPicture(bytes, { riff }) {
 const webp = (bytes, tags) => ({
   ...webpPicture(bytes, tags),
   isWhole: viewOf(bytes).getUint32(4, true) + 8 <= bytes.length + 1, // Writers may omit the pad byte.
-  profileBytes: profileBlock(bytes, tags, 8),
-  hiddenBlocks: blocksOf(tags, "exif"),
+  profileBytes: riffChunks(bytes)
+    .find(({ type }) => type === "ICCP")
+    ?.data.slice(),
 });
-
-function topLevelBoxes(bytes) {
-  const view = viewOf(bytes);
-  const boxes = [];
-  for (let start = 0; start + 8 <= bytes.length; start = boxes.at(-1).end) {
-    let size = view.getUint32(start) || bytes.length - start;
-    if (size === 1) size = view.getUint32(start + 8) * 2 ** 32 + view.getUint32(start + 12);
-    boxes.push({ type: textAt(bytes, start + 4, 4), start, end: start + Math.max(8, size) });
-  }
-  return boxes;
-}
-
-function heif(bytes, tags) {
-  const boxes = topLevelBoxes(bytes).filter(({ type }) => type === "meta" || type === "mdat");
-  const meta = boxes.find(({ type }) => type === "meta");
-  const { width, height } = sizeIn(tags.file);
-  const isSideways = tags.file?.Rotation?.value % 180 === 90;
-  return {
-    ...(isSideways ? { width: height, height: width } : { width, height }),
-    // HEIF turns the picture with its own properties, and Exif only repeats them.
-    isTurnedByContainer: true,
-    isWhole: Boolean(meta) && boxes.every(({ end }) => end <= bytes.length),
-    mayHaveAlpha:
-      Boolean(meta) && ALPHA_ITEM.test(textAt(bytes, meta.start, meta.end - meta.start)),
-    profileBytes: profileBlock(bytes, tags, 0),
-  };
-}
 
 function hasWholeFirstFrame(bytes) {
   const paletteBytes = (flags) => (flags & 0x80 ? 3 << ((flags & 7) + 1) : 0);
@@ -106,7 +80,8 @@ function hasWholeFirstFrame(bytes) {
 }
 
 const gif = (bytes, tags) => ({
-  ...sizeIn(tags.gif),
+  width: tags.gif?.["Image Width"]?.value,
+  height: tags.gif?.["Image Height"]?.value,
   isWhole: hasWholeFirstFrame(bytes),
   mayHaveAlpha: true,
 });
@@ -122,4 +97,4 @@ function bmp(bytes) {
   };
 }
 
-export const CONTAINER_READERS = { png, webp, heic: heif, avif: heif, gif, bmp };
+export const CONTAINER_READERS = { png, webp, heic: readHeif, avif: readHeif, gif, bmp };

@@ -1,6 +1,7 @@
-import { hasTextAt } from "../bytes.js";
+import { bytesOf, hasTextAt } from "../bytes.js";
 import { Failure, failingAs, REASONS } from "../failures.js";
 import { embeddedProfile } from "../jpeg/profileChunks.js";
+import { hdrOfCodes } from "../color/colorSpaces.js";
 import { readProfile } from "../color/readProfile.js";
 import { ofKind, readFrame, readSegments } from "../jpeg/segments.js";
 import { reachesEnd } from "../jpeg/walk.js";
@@ -9,6 +10,7 @@ import { CONTAINER_READERS } from "./containers.js";
 import { readContainerFindings } from "./containerFindings.js";
 import { readJpegFindings } from "../jpeg/findings.js";
 import { turnedSize } from "./orientation.js";
+import { replacing } from "./repairs.js";
 import { sniffFormat } from "./sniffFormat.js";
 
 const MAX_MEGABYTES = 200;
@@ -25,10 +27,12 @@ function readJpeg(bytes) {
     height,
     isWhole: reachesEnd(segments) || hasSamsungTrailer,
     profile: embeddedProfile(segments),
-    hiddenBlocks: ofKind(segments, "exif", "stray", "trailer").map(({ offset, lengthBytes }) => ({
-      start: offset,
-      end: offset + lengthBytes,
-    })),
+    repairs: [
+      ...ofKind(segments, "stray").map(({ offset, lengthBytes }) =>
+        replacing(offset, offset + lengthBytes),
+      ),
+      ...(reachesEnd(segments) ? [] : [replacing(bytes.length, bytes.length, bytesOf("\xff\xd9"))]),
+    ],
   };
 }
 
@@ -51,10 +55,18 @@ export function admitFile({ size, head }) {
   return format;
 }
 
+// HEIF turns the picture with its own properties, which decoders apply. Its Exif at most repeats them.
+function geometryOf({ shown, orientation, width, height }) {
+  if (!shown)
+    return { ...turnedSize({ width, height }, orientation), orientation, turn: orientation ?? 1 };
+  const isUntagged = !orientation && shown.orientation === 1;
+  return { ...shown, orientation: isUntagged ? null : shown.orientation, turn: 1 };
+}
+
 /**
- * What an original is and holds, without decoding it. `width` and `height` are as displayed.
- * `turn` is the Exif orientation that the stored pixels still need, and `hiddenBlocks` are the
- * byte ranges that a decoder is better off without: that orientation, and junk.
+ * What an original is and holds, without decoding it. `width`, `height` and `orientation` are as
+ * displayed, and `turn` is the Exif orientation that the decoded pixels still need. `hdr` is null
+ * unless the pixels are PQ or HLG. A decoder gets the file with its `repairs`.
  */
 export async function describeSource(bytes, format) {
   const file = format === "jpeg" ? readJpeg(bytes) : await readContainer(bytes, format);
@@ -66,16 +78,17 @@ export async function describeSource(bytes, format) {
     );
   }
   if (!file.isWhole) throw new Failure(REASONS.truncated);
-  if (!(file.width > 0 && file.height > 0)) throw new Failure(REASONS.unsupported);
+  const geometry = geometryOf(file);
+  if (!(geometry.width > 0 && geometry.height > 0)) throw new Failure(REASONS.unsupported);
 
-  const turn = file.isTurnedByContainer ? 1 : (file.orientation ?? 1);
   return {
     format,
-    ...turnedSize(file, turn),
-    orientation: file.orientation,
-    turn,
-    hiddenBlocks: (file.hiddenBlocks ?? []).map(({ start, end }) => ({ start, end })),
+    ...geometry,
+    repairs: file.repairs ?? [],
     mayHaveAlpha: Boolean(file.mayHaveAlpha),
+    isPremultiplied: Boolean(file.isPremultiplied),
+    hdr: hdrOfCodes(file.colorCodes) ?? file.profile?.hdr ?? null,
+    primariesCode: file.colorCodes?.primariesCode,
     hasLocation: file.hasLocation,
     hasCameraOrTime: file.hasCameraOrTime,
     details: file.details,

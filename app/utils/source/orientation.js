@@ -1,19 +1,16 @@
-// Exif orientations 1 to 8: the words for each, and where it sends the stored x and y axes.
-const ORIENTATIONS = {
-  1: { words: "Upright", axes: [1, 0, 0, 1] },
-  2: { words: "Mirrored", axes: [-1, 0, 0, 1] },
-  3: { words: "Rotated 180°", axes: [-1, 0, 0, -1] },
-  4: { words: "Mirrored, rotated 180°", axes: [1, 0, 0, -1] },
-  5: { words: "Mirrored, rotated 270°", axes: [0, 1, 1, 0] },
-  6: { words: "Rotated 90°", axes: [0, 1, -1, 0] },
-  7: { words: "Mirrored, rotated 90°", axes: [0, -1, -1, 0] },
-  8: { words: "Rotated 270°", axes: [0, -1, 1, 0] },
+const ORIENTATION_WORDS = {
+  1: "Upright",
+  2: "Mirrored",
+  3: "Rotated 180°",
+  4: "Mirrored, rotated 180°",
+  5: "Mirrored, rotated 270°",
+  6: "Rotated 90°",
+  7: "Mirrored, rotated 90°",
+  8: "Rotated 270°",
 };
 
 export const describeOrientation = (orientation) =>
-  orientation ? `${ORIENTATIONS[orientation].words} (${orientation})` : "No tag";
-
-export const axesOf = (orientation) => ORIENTATIONS[orientation].axes;
+  orientation ? `${ORIENTATION_WORDS[orientation]} (${orientation})` : "No tag";
 
 export const turnedSize = ({ width, height }, orientation) =>
   orientation >= 5 ? { width: height, height: width } : { width, height };
