@@ -20,12 +20,12 @@ export default function HomeScreen({ navigation }) {
   const presets = usePresetStore((state) => state.presets);
   const selected = usePresetStore(presetInUse);
   const lastJobId = useJobStore(({ jobs }) => jobs[0]?.id);
-  const { choosePhotos, isPreparing, notice: pickNotice } = usePhotoPick();
+  const { choosePhotos, isPreparing } = usePhotoPick();
   const { selectPreset, createPreset, restoreBuiltIns, notice } = usePresetActions();
 
   const footer = (
     <>
-      <Notice {...(pickNotice ?? notice)} />
+      <Notice {...notice} />
       {selected ? (
         <Button
           kind="primary"

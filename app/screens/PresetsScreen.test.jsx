@@ -144,3 +144,22 @@ test("a cancelled import does nothing, and a malformed one changes nothing", asy
   );
   expect(await storedPresets()).toBeNull();
 });
+
+test("a notice goes when the screen is left", async () => {
+  await openPresets();
+  await remove("Email");
+  expect(screen.getByText("Preset deleted.")).toBeOnTheScreen();
+  await tap(button("New preset"));
+  await tap(button("Back"));
+  expect(screen.queryByText("Preset deleted.")).toBeNull();
+});
+
+test("an error takes the place of an earlier one", async () => {
+  await launch();
+  phone.photosToPick = [new Error("Failed to read picked image")];
+  await tap(button("Choose photos"));
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error("SQLITE_FULL"));
+  await tap(screen.getByText("Email"));
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  expect(screen.queryByText(/could not be loaded/)).toBeNull();
+});

@@ -59,6 +59,12 @@ export const usePresetStore = create((set, get) => {
       }
     },
 
+    /** For a job's preset. The job goes on whether or not this is stored. */
+    markUsed: (id) =>
+      get()
+        .select(id)
+        .catch(() => {}),
+
     save: (id, values) =>
       change((presets) => ({ presets: withSaved(presets, id ?? newId(), values, Date.now()) })),
     remove: (id) =>
