@@ -1,6 +1,13 @@
 import { themedStyles } from "../theme";
 
 export default themedStyles((colors) => ({
-  track: { height: 8, borderRadius: 4, overflow: "hidden", backgroundColor: colors.hairline },
-  fill: { height: "100%", borderRadius: 4, backgroundColor: colors.action },
+  track: {
+    height: 12,
+    overflow: "hidden",
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentWash,
+  },
+  fill: { flex: 1, transformOrigin: "left", backgroundColor: colors.action },
 }));

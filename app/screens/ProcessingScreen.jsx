@@ -1,11 +1,12 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect } from "react";
-import { View } from "react-native";
 import Button from "../components/Button";
+import Card from "../components/Card";
 import Label from "../components/Label";
 import ProgressBar from "../components/ProgressBar";
 import Screen from "../components/Screen";
 import ScrollBody from "../components/ScrollBody";
+import { keepScreenAwake } from "../device/keepAwake";
 import useAnnouncement from "../hooks/useAnnouncement";
 import { isRunning, useJobStore } from "../stores/jobStore";
 import { displayName } from "../utils/conversion/jobItem";
@@ -23,6 +24,8 @@ export default function ProcessingScreen({ navigation }) {
   // Back acts as Cancel, so the finished photos are not left behind.
   usePreventRemove(isConverting, cancel);
 
+  useEffect(() => keepScreenAwake(), []);
+
   useEffect(() => {
     if (!isConverting) navigation.replace("Results", { jobId: job.id });
   }, [isConverting, job.id, navigation]);
@@ -38,15 +41,15 @@ export default function ProcessingScreen({ navigation }) {
   return (
     <Screen title="Processing" footer={footer}>
       <ScrollBody isCentered>
-        <View style={styles.card}>
+        <Card style={styles.card}>
           <Label {...announced} font="display" style={styles.position}>
             {position}
           </Label>
-          <ProgressBar label="Current photo" fraction={photoProgress} />
+          <ProgressBar key={currentIndex} label="Current photo" fraction={photoProgress} />
           <Label font="label" style={styles.centered}>
             {displayName(job.items[currentIndex])}
           </Label>
-        </View>
+        </Card>
         <Label font="detail" tone="muted" style={styles.centered}>
           {`${nameWithLimits(job.presetSnapshot)}\nKeep the app open until it finishes.`}
         </Label>

@@ -1,7 +1,7 @@
-import { RADIUS, themedStyles } from "../theme";
+import { themedStyles } from "../theme";
 
-export default themedStyles((colors) => ({
-  card: { gap: 18, padding: 24, borderRadius: RADIUS, backgroundColor: colors.row },
+export default themedStyles(() => ({
+  card: { gap: 18, padding: 24 },
   position: { textAlign: "center", fontVariant: ["tabular-nums"] },
   centered: { textAlign: "center" },
 }));
