@@ -1,3 +1,4 @@
+import { createContext, useContext } from "react";
 import { Platform, StyleSheet, useColorScheme } from "react-native";
 
 const AMBER = "#ffaa00";
@@ -20,6 +21,7 @@ const PALETTES = {
     bad: "#ff9087",
     badWash: "#ff90871f",
     scrim: "#000000b3",
+    onScrim: "#ffffff",
   },
   light: {
     ground: "#ffffff",
@@ -37,6 +39,7 @@ const PALETTES = {
     bad: "#b3201a",
     badWash: "#b3201a12",
     scrim: "#00000073",
+    onScrim: "#ffffff",
   },
 };
 
@@ -60,10 +63,18 @@ export const FONTS = {
   body: font(16, 22, "400"),
   detail: font(14, 20, "400"),
   label: font(14, 20, "600"),
+  small: font(13, 18, "400"),
   caption: font(12, 16, "600"),
 };
 
-const useScheme = () => (useColorScheme() === "dark" ? "dark" : "light");
+/** Its value, "dark" or "light", overrides the system's appearance for what is inside. */
+export const FixedScheme = createContext(null);
+
+function useScheme() {
+  const system = useColorScheme() === "dark" ? "dark" : "light";
+  return useContext(FixedScheme) ?? system;
+}
+
 export const useColors = () => PALETTES[useScheme()];
 
 /** Turns a function from colors to styles into a hook that follows the system's appearance. */

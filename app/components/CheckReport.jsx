@@ -1,12 +1,20 @@
+import { View } from "react-native";
 import { pickerHidesLocation } from "../device/photoPicker";
 import { isChecked } from "../utils/conversion/jobItem";
-import { comparisonRows } from "../wording/resultText";
+import { removedSection } from "../wording/removedText";
+import { comparisonRows, limitFacts } from "../wording/reportText";
+import { hasPicture } from "../wording/resultText";
+import Badge from "./Badge";
+import useStyles from "./CheckReport.styles";
 import ComparisonTable from "./ComparisonTable";
+import FactCard from "./FactCard";
 import IconLine from "./IconLine";
-import PhotoHeading from "./PhotoHeading";
+import Label from "./Label";
+import ReportPicture from "./ReportPicture";
 import ScrollBody from "./ScrollBody";
 import Section from "./Section";
-import SegmentRow from "./SegmentRow";
+import SegmentCard from "./SegmentCard";
+import StateBadge from "./StateBadge";
 
 const PASSED =
   "The finished file was read back. It holds only the picture and its color information.";
@@ -15,28 +23,35 @@ const NOT_PASSED =
 const LIMIT_OF_CHECK =
   "The check covers the file, not the picture. Visible content such as faces or plates is not examined.";
 
-export default function CheckReport({ item }) {
+export default function CheckReport({ item, preset, onViewPicture }) {
+  const styles = useStyles();
   const { segments, problems } = item.check;
   return (
-    <ScrollBody testID="check-report">
+    <ScrollBody key={item.id} testID="check-report">
       <Section>
-        <PhotoHeading item={item} name={item.outputName} previewSize={104} />
+        {hasPicture(item) && <ReportPicture item={item} onPress={onViewPicture} />}
+        <Label font="heading" style={styles.name}>
+          {item.outputName}
+        </Label>
+        <View style={styles.badges}>
+          <StateBadge item={item} />
+          {!item.targetMet && <Badge icon="warning" tone="bad" text="Over the size limit" />}
+          <Badge text={`Quality ${item.finalQuality}`} />
+        </View>
         {isChecked(item) ? (
-          <IconLine icon="checkmark-circle" iconTone="good" text={PASSED} />
+          <Label font="detail" tone="muted">
+            {PASSED}
+          </Label>
         ) : (
           [NOT_PASSED, ...problems].map((text) => (
             <IconLine key={text} icon="warning" tone="bad" text={text} />
           ))
         )}
       </Section>
+      <FactCard title="Limits" facts={limitFacts(item, preset)} />
       <ComparisonTable rows={comparisonRows(item, { pickerHidesLocation })} />
-      {segments.length > 0 && (
-        <Section title="Every block in the finished file" role="list">
-          {segments.map((segment) => (
-            <SegmentRow key={segment.offset} segment={segment} />
-          ))}
-        </Section>
-      )}
+      <FactCard {...removedSection(item, { pickerHidesLocation })} />
+      {segments.length > 0 && <SegmentCard segments={segments} />}
       <IconLine icon="eye-outline" iconTone="accent" text={LIMIT_OF_CHECK} />
     </ScrollBody>
   );

@@ -1,7 +1,7 @@
 import { themedStyles } from "../theme";
 
 export default themedStyles((colors) => ({
-  target: { width: 52, height: 52, alignItems: "center", justifyContent: "center" },
+  target: { width: 46, height: 46, alignItems: "center", justifyContent: "center" },
   box: {
     width: 24,
     height: 24,

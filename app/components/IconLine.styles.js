@@ -2,6 +2,6 @@ import { FONTS, themedStyles } from "../theme";
 
 export default themedStyles(() => ({
   line: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
-  icon: { fontSize: FONTS.body.fontSize, lineHeight: FONTS.detail.lineHeight },
+  icon: { fontSize: FONTS.body.fontSize },
   text: { flex: 1 },
 }));

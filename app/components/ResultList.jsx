@@ -1,9 +1,10 @@
 import { useCallback } from "react";
 import { FlatList, View } from "react-native";
 import useAnnouncement from "../hooks/useAnnouncement";
+import useIsCramped from "../hooks/useIsCramped";
 import { useJobStore } from "../stores/jobStore";
 import { isChecked } from "../utils/conversion/jobItem";
-import { summaryLine } from "../wording/resultText";
+import { exceptionsLine, readyLine, summaryLine } from "../wording/resultText";
 import { nameWithLimits } from "../utils/presets/limits";
 import Button from "./Button";
 import Label from "./Label";
@@ -11,20 +12,25 @@ import useStyles from "./ResultList.styles";
 import ResultRow from "./ResultRow";
 
 const ROWS_AT_ONCE = 10;
+const ROW_WIDTH = 240;
+// In screens of rows, each of which holds a bitmap.
+const WINDOW_SIZE = 7;
 
 export default function ResultList({ job, openId, onOpen }) {
   const styles = useStyles();
   const toggle = useCallback((itemId) => useJobStore.getState().toggle(job.id, itemId), [job.id]);
   const selectWhere = useJobStore((state) => state.selectWhere);
   const { items, presetSnapshot } = job;
-  const summary = summaryLine(items);
-  const announced = useAnnouncement(summary);
+  const exceptions = exceptionsLine(items);
+  const announced = useAnnouncement(summaryLine(items));
+  const { isCramped, onLayout } = useIsCramped(ROW_WIDTH);
 
   const header = (
-    <View>
-      <Label {...announced} font="heading">
-        {summary}
-      </Label>
+    <View onLayout={onLayout}>
+      <View {...announced}>
+        <Label font="heading">{readyLine(items)}</Label>
+        {exceptions !== "" && <Label font="label">{exceptions}</Label>}
+      </View>
       <Label font="detail" tone="muted">
         {nameWithLimits(presetSnapshot)}
       </Label>
@@ -46,12 +52,18 @@ export default function ResultList({ job, openId, onOpen }) {
   return (
     <FlatList
       data={items}
-      extraData={openId}
       initialNumToRender={ROWS_AT_ONCE}
+      windowSize={WINDOW_SIZE}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       renderItem={({ item }) => (
-        <ResultRow item={item} isOpen={item.id === openId} onOpen={onOpen} onToggle={toggle} />
+        <ResultRow
+          item={item}
+          isOpen={item.id === openId}
+          isStacked={isCramped}
+          onOpen={onOpen}
+          onToggle={toggle}
+        />
       )}
     />
   );

@@ -1,60 +1,81 @@
 import { memo } from "react";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 import { displayName, isDone } from "../utils/conversion/jobItem";
-import { resultLines } from "../wording/resultText";
+import { dimensionsOf, resultLines, savingLine } from "../wording/resultText";
 import Checkbox from "./Checkbox";
 import Icon from "./Icon";
 import IconLine from "./IconLine";
-import PhotoHeading from "./PhotoHeading";
+import Label from "./Label";
 import useStyles from "./ResultRow.styles";
+import StateBadge from "./StateBadge";
 import Tappable from "./Tappable";
+import Thumbnail from "./Thumbnail";
+import { TOPIC_ICONS } from "./topicIcons";
 
-const ICONS = {
-  location: "location-outline",
-  camera: "camera-outline",
-  profile: "color-palette-outline",
-  note: "information-circle-outline",
-  reduced: "contract-outline",
-  missed: "warning",
-  tip: "bulb-outline",
-};
-
-function ResultRow({ item, isOpen, onOpen, onToggle }) {
+function ResultRow({ item, isOpen, isStacked, onOpen, onToggle }) {
   const styles = useStyles();
-  const name = displayName(item);
-  const heading = <PhotoHeading item={item} name={name} previewSize={72} style={styles.heading} />;
+  const isFinished = isDone(item);
+  const name = isFinished ? item.outputName : displayName(item);
+  const bodyStyle = [styles.body, isStacked && styles.stackedBody];
+
+  const content = (
+    <>
+      <Thumbnail item={item} />
+      <View style={!isStacked && styles.words}>
+        <View style={!isStacked && styles.besideCheckbox}>
+          <Label font="label">{name}</Label>
+          {isFinished && <Label font="detail">{savingLine(item)}</Label>}
+        </View>
+        {isFinished && (
+          <Label font="small" tone="muted">
+            {`${dimensionsOf(item)} · `}
+            <Text>{item.check.profileName ?? "No color profile"}</Text>
+          </Label>
+        )}
+        <View style={styles.state}>
+          <StateBadge item={item} />
+          {isFinished && <Icon name="chevron-forward" size={18} tone="outline" />}
+        </View>
+        {isFinished &&
+          resultLines(item).map(({ topic, tone, text }) => (
+            <IconLine
+              key={text}
+              font="small"
+              icon={TOPIC_ICONS[topic]}
+              text={text}
+              iconTone={tone}
+              tone={tone === "good" ? "muted" : tone}
+            />
+          ))}
+        {item.error && (
+          <Label font="small" tone="bad">
+            {item.error}
+          </Label>
+        )}
+      </View>
+    </>
+  );
 
   return (
     <View testID="result-row" style={[styles.row, isOpen && styles.open]}>
-      {isDone(item) ? (
+      {isFinished ? (
         <Tappable
           accessibilityHint="Opens the check report"
           onPress={() => onOpen(item.id)}
-          style={styles.body}
+          style={bodyStyle}
         >
-          {heading}
-          {resultLines(item).map(({ topic, tone, text }) => (
-            <IconLine
-              key={topic}
-              icon={ICONS[topic]}
-              text={text}
-              iconTone={tone}
-              tone={tone === "good" ? "text" : tone}
-            />
-          ))}
-          <Icon name="chevron-forward" size={18} tone="outline" style={styles.chevron} />
+          {content}
         </Tappable>
       ) : (
-        <View accessible style={styles.body}>
-          {heading}
-          {item.error && <IconLine icon="alert-circle-outline" tone="bad" text={item.error} />}
+        <View accessible style={bodyStyle}>
+          {content}
         </View>
       )}
       <View style={styles.checkbox}>
         <Checkbox
           label={`Select ${name}`}
           checked={item.selected}
-          disabled={!isDone(item)}
+          disabled={!isFinished}
           onPress={() => onToggle(item.id)}
         />
       </View>

@@ -1,4 +1,5 @@
-import { useCallback, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef } from "react";
 import { View } from "react-native";
 import Button from "../components/Button";
 import ButtonRow from "../components/ButtonRow";
@@ -9,7 +10,7 @@ import ResultList from "../components/ResultList";
 import Screen from "../components/Screen";
 import useExport from "../hooks/useExport";
 import useIsWide from "../hooks/useIsWide";
-import { jobWithId, useJobStore } from "../stores/jobStore";
+import useOpenPhoto from "../hooks/useOpenPhoto";
 import { isDone } from "../utils/conversion/jobItem";
 import useStyles from "./ResultsScreen.styles";
 
@@ -17,18 +18,26 @@ export default function ResultsScreen({ navigation, route }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const { jobId } = route.params;
-  const job = useJobStore(jobWithId(jobId));
+  const { job, item: openItem, open } = useOpenPhoto(jobId);
   const { shareSelected, saveSelected, isBusy, notice } = useExport(jobId);
-  const [openId, setOpenId] = useState(null);
-  const openItem = job.items.find((item) => item.id === openId && isDone(item));
+  const besideItem = isWide && openItem && isDone(openItem) ? openItem : null;
   const canExport = !isBusy && job.items.some((item) => item.selected);
 
-  const open = useCallback(
+  const openReport = useCallback(
     (itemId) => {
-      setOpenId(itemId);
-      if (!isWide) navigation.navigate("CheckReport", { jobId, itemId });
+      open(itemId);
+      if (!isWide) navigation.navigate("CheckReport", { jobId });
     },
-    [isWide, jobId, navigation],
+    [isWide, jobId, navigation, open],
+  );
+
+  // A report that was beside the list stays open when the window gets too narrow for both.
+  const wasBeside = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (wasBeside.current && !isWide) navigation.navigate("CheckReport", { jobId });
+      wasBeside.current = Boolean(besideItem);
+    }, [besideItem, isWide, jobId, navigation]),
   );
 
   const footer = (
@@ -57,12 +66,16 @@ export default function ResultsScreen({ navigation, route }) {
     >
       <View style={styles.panes}>
         <View style={styles.pane}>
-          <ResultList job={job} openId={isWide ? openId : null} onOpen={open} />
+          <ResultList job={job} openId={besideItem?.id} onOpen={openReport} />
         </View>
         {isWide && (
           <View style={[styles.pane, styles.reportPane]}>
-            {openItem ? (
-              <CheckReport key={openId} item={openItem} />
+            {besideItem ? (
+              <CheckReport
+                item={besideItem}
+                preset={job.presetSnapshot}
+                onViewPicture={() => navigation.navigate("Viewer", { jobId })}
+              />
             ) : (
               <EmptyState
                 icon="shield-checkmark-outline"

@@ -1,12 +1,15 @@
 import { act, screen } from "@testing-library/react-native";
+import { Image } from "expo-image";
+import fs from "node:fs";
+import path from "node:path";
 import { Dimensions } from "react-native";
 import { phone } from "../../testing/fakes/phone";
-import { convert, launch, tap } from "../../testing/phoneScreens";
+import { button, convert, launch, tap } from "../../testing/phoneScreens";
 import { cameraJpeg } from "../../testing/pictures";
 
 const setWidth = (width) =>
   act(async () => Dimensions.set({ window: { width, height: 800, scale: 2, fontScale: 1 } }));
-const openFirstReport = () => tap(screen.getByText("a.jpg"));
+const openFirstReport = () => tap(screen.getByText("a_Email.jpg"));
 
 beforeEach(async () => {
   const bytes = await cameraJpeg();
@@ -33,5 +36,37 @@ test("the report follows the window to the side of the list at 700 dp, and back"
   expect(screen.getAllByTestId("result-row")).toHaveLength(3);
   expect(screen.getByTestId("check-report")).toHaveTextContent(/a_Email\.jpg/);
   await setWidth(500);
+  expect(screen.queryAllByTestId("result-row")).toHaveLength(0);
+  expect(screen.getByTestId("check-report")).toHaveTextContent(/a_Email\.jpg/);
+});
+
+test("a report that was closed stays closed", async () => {
+  await openFirstReport();
+  await tap(button("Back"));
+  await setWidth(500);
   expect(screen.queryByTestId("check-report")).toBeNull();
+});
+
+test("pictures come from the stored files, are decoded small and are never cached", async () => {
+  await openFirstReport();
+  const pictures = screen.UNSAFE_getAllByType(Image).map(({ props }) => props);
+  const stored = (name) => fs.readFileSync(path.join(phone.cache, "outputs", name));
+  expect(pictures.map(({ source }) => fs.readFileSync(new URL(source.uri)))).toEqual(
+    ["a_Email.jpg", "b [1]_Email.jpg", "a_Email.jpg"].map(stored),
+  );
+  for (const picture of pictures) {
+    expect(picture).toMatchObject({ cachePolicy: "none", enforceEarlyResizing: true });
+    expect(picture.allowDownscaling).not.toBe(false);
+  }
+});
+
+test("the viewer outlasts a rotation, and closes on the report of the photo that it showed", async () => {
+  await openFirstReport();
+  await tap(screen.getByTestId("finished-picture"));
+  await tap(button("Next photo"));
+  await setWidth(800);
+  expect(screen.getByTestId("picture-viewer")).toHaveTextContent(/2 of 2/);
+  await tap(button("Close"));
+  expect(screen.getAllByTestId("result-row")).toHaveLength(3);
+  expect(screen.getByTestId("check-report")).toHaveTextContent(/b \[1\]_Email\.jpg/);
 });

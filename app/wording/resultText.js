@@ -1,86 +1,86 @@
-import { FORMAT_NAMES } from "../utils/source/sniffFormat.js";
-import { describeOrientation } from "../utils/source/orientation.js";
-import { countOf, formatDimensions, formatKilobytes } from "../utils/units.js";
 import { isChecked, isDone } from "../utils/conversion/jobItem.js";
+import { MAX_PIXELS } from "../utils/conversion/sizing.js";
+import { countOf, formatDimensions, formatKilobytes, MB } from "../utils/units.js";
 
-const LOW_QUALITY = 30;
+export const TARGET_MISSED = "Target not met";
 
 // Finding nothing proves nothing in a file whose every byte is not accounted for.
 function finding(isFound, item, words) {
-  if (isFound) return { tone: "bad", ...words.found };
-  return isChecked(item) ? { tone: "good", ...words.absent } : { tone: "bad", ...words.unsure };
+  if (isFound) return { tone: "bad", text: words.found, answer: "Yes" };
+  if (isChecked(item)) return { tone: "good", text: words.absent, answer: "No" };
+  return { tone: "bad", text: words.unsure, answer: "Not ruled out" };
 }
 
-const locationFinding = (item) =>
+export const locationFinding = (item) =>
   finding(item.check.locationFound, item, {
-    found: { text: "Location found", answer: "Yes" },
-    absent: { text: "No location found", answer: "No" },
-    unsure: { text: "Location not ruled out", answer: "Not ruled out" },
+    found: "Location found",
+    absent: "No location found",
+    unsure: "Location not ruled out",
   });
 
-const cameraFinding = (item) =>
+export const cameraFinding = (item) =>
   finding(item.check.cameraOrTimeFound, item, {
-    found: { text: "Camera or time data found", answer: "Yes" },
-    absent: { text: "No camera or time data found", answer: "No" },
-    unsure: { text: "Camera or time data not ruled out", answer: "Not ruled out" },
+    found: "Camera or time data found",
+    absent: "No camera or time data found",
+    unsure: "Camera or time data not ruled out",
   });
 
-const dimensionsOf = ({ outputWidth, outputHeight }) =>
-  outputWidth ? formatDimensions(outputWidth, outputHeight) : "Size unknown";
+const roughSize = (bytes) =>
+  bytes < MB ? formatKilobytes(bytes) : `${(bytes / MB).toFixed(1)} MB`;
 
-export const sizeLine = (item) => `${dimensionsOf(item)} · ${formatKilobytes(item.outputBytes)}`;
+/** False for a file that was read back without a picture size. */
+export const hasPicture = (item) => isDone(item) && item.outputWidth * item.outputHeight > 0;
 
-/** The `{ topic, tone, text }` lines under a finished photo's name. */
-export function resultLines(item) {
-  const isRough = item.targetMet && item.finalQuality < LOW_QUALITY;
-  return [
+export const dimensionsOf = (item) =>
+  hasPicture(item) ? formatDimensions(item.outputWidth, item.outputHeight) : "Size unknown";
+
+/** As in "3.9 MB → 481.0 KB". */
+export const savingLine = (item) =>
+  `${roughSize(item.sourceBytes)} → ${formatKilobytes(item.outputBytes)}`;
+
+/** Why the picture has fewer pixels than its preset allows, if it has. */
+export const shrinkLines = (item) =>
+  [
+    item.isCapped && `Reduced to the ${MAX_PIXELS / 1e6} MP maximum`,
+    item.reducedEdgePx && `Long edge reduced to ${item.reducedEdgePx} px`,
+  ].filter(Boolean);
+
+/** The `{ topic, tone, text }` lines at the foot of a finished photo's row. */
+export const resultLines = (item) =>
+  [
     { topic: "location", ...locationFinding(item) },
     { topic: "camera", ...cameraFinding(item) },
-    { topic: "profile", text: item.check.profileName ?? "No color profile" },
     item.sourceHadLocation && {
-      topic: "note",
-      tone: "accent",
+      topic: isChecked(item) ? "removed" : "note",
+      tone: isChecked(item) ? "good" : "muted",
       text: "Original contained a location",
     },
-    item.reducedEdgePx && {
-      topic: "reduced",
-      tone: "accent",
-      text: `Long edge reduced to ${item.reducedEdgePx} px`,
-    },
-    !item.targetMet && { topic: "missed", tone: "bad", text: "Target not met" },
-    isRough && { topic: "tip", text: "A pixel limit would give a cleaner picture" },
+    ...shrinkLines(item).map((text) => ({ topic: "reduced", tone: "accent", text })),
+    !item.targetMet && { topic: "missed", tone: "bad", text: TARGET_MISSED },
   ].filter(Boolean);
+
+const joined = (parts) => parts.filter(Boolean).join(" · ");
+
+/** As in "5 of 6 photos ready · 2.4 MB". The size is that of the ready files. */
+export function readyLine(items) {
+  const ready = items.filter((item) => isChecked(item) && item.targetMet);
+  const photos = countOf(items.length, "photo");
+  return joined([
+    ready.length === items.length ? `${photos} ready` : `${ready.length} of ${photos} ready`,
+    ready.length > 0 && roughSize(ready.reduce((sum, item) => sum + item.outputBytes, 0)),
+  ]);
 }
 
-/** The report's `[label, before, after]` rows. */
-export function comparisonRows(item, { pickerHidesLocation }) {
-  const { check } = item;
-  const noLocation = pickerHidesLocation ? "Hidden by the system" : "No";
-  return [
-    ["Dimensions", formatDimensions(item.sourceWidth, item.sourceHeight), dimensionsOf(item)],
-    ["File size", countOf(item.sourceBytes, "byte"), countOf(item.outputBytes, "byte")],
-    ["Format", FORMAT_NAMES[item.sourceFormat], check.readWidth ? FORMAT_NAMES.jpeg : "Unknown"],
-    ["Color profile", item.sourceProfile ?? "None", check.profileName ?? "None"],
-    ["Location", item.sourceHadLocation ? "Yes" : noLocation, locationFinding(item).answer],
-    ["Camera/time", item.sourceHadCameraOrTime ? "Yes" : "No", cameraFinding(item).answer],
-    [
-      "Orientation",
-      describeOrientation(item.sourceOrientation),
-      describeOrientation(check.orientation),
-    ],
-  ];
+/** What became of the photos that are not ready, as in "1 failed · 2 cancelled". */
+export function exceptionsLine(items) {
+  const counted = (words, matches) =>
+    items.some(matches) && `${items.filter(matches).length} ${words}`;
+  return joined([
+    counted("did not pass", (item) => isDone(item) && !isChecked(item)),
+    counted("over the size limit", (item) => isDone(item) && !item.targetMet),
+    counted("failed", (item) => item.state === "failed"),
+    counted("cancelled", (item) => item.state === "cancelled"),
+  ]);
 }
 
-export function summaryLine(items) {
-  const count = (matches) => items.filter(matches).length;
-  const exceptions = [
-    [count((item) => isDone(item) && !isChecked(item)), "did not pass"],
-    [count((item) => isDone(item) && !item.targetMet), "over the size limit"],
-    [count((item) => item.state === "failed"), "failed"],
-    [count((item) => item.state === "cancelled"), "cancelled"],
-  ];
-  return [
-    `${count(isChecked)} of ${countOf(items.length, "photo")} checked`,
-    ...exceptions.filter(([number]) => number > 0).map((parts) => parts.join(" ")),
-  ].join(" · ");
-}
+export const summaryLine = (items) => joined([readyLine(items), exceptionsLine(items)]);

@@ -2,11 +2,15 @@ import { themedStyles } from "../theme";
 
 export default themedStyles((colors) => ({
   frame: {
+    width: 96,
+    minHeight: 64,
+    maxHeight: 184,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
     borderRadius: 8,
     backgroundColor: colors.row,
   },
-  picture: { width: "100%", height: "100%" },
+  filled: { minHeight: 128 },
+  picture: { position: "absolute", height: "100%" },
 }));
