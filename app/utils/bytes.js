@@ -24,3 +24,11 @@ export function concatBytes(parts) {
   }
   return joined;
 }
+
+export function indexOfText(bytes, text, from = 0) {
+  const [first, second] = bytesOf(text);
+  for (let at = bytes.indexOf(first, from); at !== -1; at = bytes.indexOf(first, at + 1)) {
+    if (bytes[at + 1] === second && hasTextAt(bytes, at, text)) return at;
+  }
+  return -1;
+}

@@ -1,106 +1,66 @@
-const COORDINATE = /^(GPS|Gps)?(Dest)?(Latitude|Longitude|Longtitude|Coordinates)$/;
+// Each block of metadata is read into a record: an object whose keys are the meanings in fields.js,
+// or say what else the file holds. Records stay apart, so that one place is never mixed with another.
 
-const PLACE_NAMES = [
-  // XMP
-  "City",
-  "State",
-  "ProvinceState",
-  "Country",
-  "CountryName",
-  "CountryCode",
-  "Location",
-  "LocationName",
-  "Sublocation",
-  "WorldRegion",
-  // IPTC
-  "Sub-location",
-  "Province/State",
-  "Country/Primary Location Name",
-  "Country/Primary Location Code",
-  "Content Location Name",
-  "Content Location Code",
+import { coordinatesIn, hasCoordinate } from "./coordinates.js";
+import { plainText } from "./fields.js";
+
+const CAMERA = ["make", "model", "equipment", "makerBlock"];
+const TIME = ["taken", "takenDate", "takenTime", "created", "gpsDate", "gpsTime", "otherTime"];
+const OTHER_KINDS = [
+  "description",
+  "keywords",
+  "author",
+  "comment",
+  "thumbnail",
+  "makerBlock",
+  "gainMap",
+  "motionVideo",
+  "contentCredentials",
 ];
 
-const CAMERA_OR_TIME_NAMES = [
-  "Make",
-  "Model",
-  "MakerNote",
-  "Lens",
-  "LensMake",
-  "LensModel",
-  "SerialNumber",
-  "BodySerialNumber",
-  "LensSerialNumber",
-  "DateTime",
-  "DateTimeOriginal",
-  "DateTimeDigitized",
-  "GPSDateStamp",
-  "CreateDate",
-  "ModifyDate",
-  "DateCreated",
-  "Date Created",
-  "Time Created",
-  "Digital Creation Date",
-  "Creation Time",
-  "Modify Date",
-];
+const DATE_AND_TIME =
+  /^([12]\d{3})[:/-]?(0[1-9]|1[0-2])[:/-]?(0[1-9]|[12]\d|3[01])(?:[T ](\d\d:\d\d(?::\d\d)?))?/;
 
-/** Whether XMP text is worth parsing for each finding; much of it is base64 or edit history. */
-export const XMP_HINTS = {
-  hasLocation: new RegExp(["Latitude", "Longt?itude", "Coordinates", ...PLACE_NAMES].join("|")),
-  hasCameraOrTime: new RegExp(`:(${CAMERA_OR_TIME_NAMES.join("|")})\\b`),
-};
-
-/** Every `[name, tag]`, with XMP's structures (such as LocationShown) and lists opened up. */
-function* leafTags(node, name) {
-  const content = node?.value ?? node;
-  const isBranch = Array.isArray(content)
-    ? content.some((item) => typeof item === "object" && !Array.isArray(item))
-    : content !== null && typeof content === "object";
-  if (!isBranch) {
-    yield [name, node];
-    return;
-  }
-  for (const [key, child] of Object.entries(content)) {
-    yield* leafTags(child, Array.isArray(content) ? name : key);
-  }
+function placeIn({ placeName, district, city, state, country, countryCode, worldRegion }) {
+  const parts = [placeName, district, city, state, country ?? countryCode ?? worldRegion];
+  return plainText([...new Set(parts.filter(Boolean))].join(", "));
 }
 
-// Cameras without a fix, and Android's picker, leave the GPS tags in place with zeros in them.
-function isRealCoordinate({ value }) {
-  if (!Array.isArray(value)) return /[1-9]/.test(String(value).replace(/\/\d+/g, ""));
-  return value.some((part) => (Array.isArray(part) ? part[0] > 0 && part[1] > 0 : part > 0));
+// Many models already name their maker: "NIKON CORPORATION" makes the "NIKON D90".
+function cameraIn({ make, model }) {
+  if (!make || !model) return make ?? model;
+  const wordsOf = (text) => text.toLowerCase().split(/[\s_-]/);
+  return wordsOf(make).includes(wordsOf(model)[0]) ? model : plainText(`${make} ${model}`);
 }
 
-// Unset fields hold blanks, or a date of zeros.
-const isFilledIn = (tag) => /[^\s\x000:/-]/.test(tag?.description ?? "");
+function timeIn(text = "", zone = "") {
+  const [, year, month, day, time] = DATE_AND_TIME.exec(text) ?? [];
+  return year && `${year}-${month}-${day}${time ? ` ${time}${zone}` : ""}`;
+}
 
-/** What the tags that ExifReader read say about a photo. */
-export function findingsOf({ exif = {}, xmp = {}, iptc = {}, png = {} }) {
-  const tags = [
-    ...Object.entries(exif),
-    // ImageMagick also writes single tags as text, as in "exif:GPSLatitude".
-    ...Object.entries(png).map(([name, tag]) => [name.replace(/^\w+:/, ""), tag]),
-    ...[xmp, iptc].flatMap((group) =>
-      Object.entries(group).flatMap(([name, tag]) => [...leafTags(tag, name)]),
-    ),
-  ].filter(([, tag]) => tag);
-  const hasAny = (names) => tags.some(([name, tag]) => names.includes(name) && isFilledIn(tag));
-  const orientation = exif.Orientation?.value;
+/** What a file's records say together. Where they disagree, the earlier one counts. */
+export function findingsOf(records) {
+  const first = (read) => records.map(read).find(Boolean) ?? null;
+  const has = (meaning) => records.some((record) => record[meaning]);
+  const place = first(placeIn);
 
   return {
-    hasLocation:
-      hasAny(PLACE_NAMES) ||
-      tags.some(([name, tag]) => COORDINATE.test(name) && isRealCoordinate(tag)),
-    hasCameraOrTime: hasAny(CAMERA_OR_TIME_NAMES),
-    orientation:
-      Number.isInteger(orientation) && orientation >= 1 && orientation <= 8 ? orientation : null,
+    hasLocation: Boolean(place) || records.some(hasCoordinate),
+    hasCameraOrTime: [...CAMERA, ...TIME].some(has),
+    orientation: first(({ orientation }) => orientation),
+    declaresAdobeRgb: has("declaresAdobeRgb"),
+    details: {
+      coordinates: first(coordinatesIn),
+      place,
+      camera: first(cameraIn),
+      captureTime:
+        first(({ taken }) => timeIn(taken)) ??
+        first(({ takenDate, takenTime }) => timeIn(`${takenDate} ${takenTime}`)) ??
+        first(({ created }) => timeIn(created)) ??
+        first(({ gpsDate, gpsTime }) =>
+          timeIn(gpsDate ? `${gpsDate} ${gpsTime}` : gpsTime, " UTC"),
+        ),
+      otherKinds: OTHER_KINDS.filter(has),
+    },
   };
 }
-
-/** The findings of several blocks as one. The first orientation counts. */
-export const combinedFindings = (list) => ({
-  hasLocation: list.some(({ hasLocation }) => hasLocation),
-  hasCameraOrTime: list.some(({ hasCameraOrTime }) => hasCameraOrTime),
-  orientation: list.find(({ orientation }) => orientation)?.orientation ?? null,
-});

@@ -6,17 +6,39 @@ export const PNG_SIGNATURE = bytesOf("\x89PNG\r\n\x1a\n");
 const ALPHA_BIT = 4;
 const COLOR_BIT = 2;
 
-/** The whole chunks of a PNG, up to and including IEND. */
-export function pngChunks(bytes) {
+const END = viewOf(bytesOf("IEND")).getInt32(0);
+
+// Only the image data has a reason to come in more chunks than this.
+const MAX_ALIKE = 1000;
+
+function keyOf(start) {
+  const view = viewOf(bytesOf(start.padEnd(8, "\0")));
+  return view.getInt32(0) ^ view.getInt32(4);
+}
+
+/**
+ * The whole chunks up to and including IEND. With `starts`, only those whose type, or type and first
+ * four bytes, are listed. Others cost no object or string, so a million pass quickly without a JIT.
+ */
+export function pngChunks(bytes, starts) {
   const view = viewOf(bytes);
+  const { length } = bytes;
+  const room = new Map(
+    starts?.map((start) => [keyOf(start), start === "IDAT" ? Infinity : MAX_ALIKE]),
+  );
   const chunks = [];
-  let start = PNG_SIGNATURE.length;
-  while (start + 12 <= bytes.length && chunks.at(-1)?.type !== "IEND") {
-    const end = start + 12 + view.getUint32(start);
-    if (end > bytes.length) break;
+  let type;
+  for (let start = PNG_SIGNATURE.length, end; start + 12 <= length && type !== END; start = end) {
+    end = start + 12 + view.getUint32(start);
+    if (end > length) break;
+    type = view.getInt32(start + 4);
+    if (starts) {
+      const key = room.has(type) ? type : type ^ view.getInt32(start + 8);
+      if (!room.get(key)) continue;
+      room.set(key, room.get(key) - 1);
+    }
     const data = bytes.subarray(start + 8, end - 4);
     chunks.push({ type: textAt(bytes, start + 4, 4), start, end, data });
-    start = end;
   }
   return chunks;
 }

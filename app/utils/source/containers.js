@@ -18,7 +18,7 @@ function inflatePngProfile({ data }) {
 }
 
 function png(bytes) {
-  const chunks = pngChunks(bytes);
+  const chunks = pngChunks(bytes, ["iCCP", "cICP", "tRNS", "IEND"]);
   const find = (type) => chunks.find((chunk) => chunk.type === type);
   const cicp = find("cICP")?.data;
   const { width, height, hasAlpha } = readPngHeader(bytes);

@@ -37,7 +37,7 @@ function readJpeg(bytes) {
 }
 
 async function readContainer(bytes, format) {
-  const { tags, findings } = await readContainerFindings(bytes, format);
+  const { tags, findings } = readContainerFindings(bytes, format);
   const { profileBytes, ...container } = await failingAs(REASONS.truncated, () =>
     CONTAINER_READERS[format](bytes, tags),
   );

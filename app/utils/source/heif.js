@@ -5,10 +5,10 @@ import { hasTextAt, textAt, viewOf } from "../bytes.js";
 import { asShown } from "./heifTransforms.js";
 
 const ALPHA_ITEM = /hevc:2015:auxid:1|auxiliary:alpha/;
-const VERSION_AND_FLAGS = 4;
+export const VERSION_AND_FLAGS = 4;
 const PROFILE_TYPES = ["prof", "rICC"];
 
-function boxesIn(bytes = new Uint8Array(), from = 0) {
+export function boxesIn(bytes = new Uint8Array(), from = 0) {
   const view = viewOf(bytes);
   const boxes = [];
   for (let start = from; start + 8 <= bytes.length; start = boxes.at(-1).end) {
@@ -24,10 +24,10 @@ function boxesIn(bytes = new Uint8Array(), from = 0) {
 }
 
 const ofType = (boxes, ...types) => boxes.filter(({ type }) => types.includes(type));
-const dataOf = (boxes, type) => ofType(boxes, type)[0]?.data;
+export const dataOf = (boxes, type) => ofType(boxes, type)[0]?.data;
 
 /** Returns a function that reads the next number of 1, 2 or 4 bytes. */
-function fieldReader(data, at) {
+export function fieldReader(data, at) {
   const view = viewOf(data);
   return (length) => view[`getUint${8 * length}`]((at += length) - length);
 }
