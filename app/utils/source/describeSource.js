@@ -1,5 +1,6 @@
 import { bytesOf, hasTextAt } from "../bytes.js";
 import { Failure, failingAs, REASONS } from "../failures.js";
+import { readCoding } from "../jpeg/coding.js";
 import { embeddedProfile } from "../jpeg/profileChunks.js";
 import { hdrOfCodes } from "../color/colorSpaces.js";
 import { readProfile } from "../color/readProfile.js";
@@ -27,6 +28,7 @@ function readJpeg(bytes) {
     height,
     isWhole: reachesEnd(segments) || hasSamsungTrailer,
     profile: embeddedProfile(segments),
+    coding: readCoding(segments),
     repairs: [
       ...ofKind(segments, "stray").map(({ offset, lengthBytes }) =>
         replacing(offset, offset + lengthBytes),
@@ -85,6 +87,7 @@ export async function describeSource(bytes, format) {
     format,
     ...geometry,
     repairs: file.repairs ?? [],
+    coding: file.coding ?? null,
     mayHaveAlpha: Boolean(file.mayHaveAlpha),
     isPremultiplied: Boolean(file.isPremultiplied),
     hdr: hdrOfCodes(file.colorCodes) ?? file.profile?.hdr ?? null,
