@@ -3,6 +3,7 @@ import { execFile } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
 import { promisify } from "node:util";
+import { MINIATURE_SIDE } from "./miniatures.js";
 
 // A clean environment: loading sharp points libvips away from its own format modules.
 const env = { PATH: process.env.PATH };
@@ -36,38 +37,15 @@ export async function metadataIn(file) {
   return [...names, ...extraBlocks, ...(isCutAtEnd ? [] : ["bytes after EOI"])];
 }
 
-const SIDE = 16;
-const MIDDLE_SIDE = 256;
-
-// Upright, in sRGB, on white, and averaged down to 16 × 16.
-async function miniature(file, scratchFolder) {
+/** The miniature of any file that libvips reads, upright and in sRGB. */
+export async function miniatureByVips(file, scratchFolder) {
   const step = (name) => path.join(scratchFolder, name);
-  const size = ["--height", `${MIDDLE_SIDE}`, "--size", "force"];
+  const size = ["--height", `${MINIATURE_SIDE}`, "--size", "force"];
   const { stdout: header } = await run("vipsheader", ["-a", file]);
   const toSrgb =
     header.includes("icc-profile-data") || /cmyk/.test(header) ? ["--export-profile", "srgb"] : [];
-  await run("vips", ["thumbnail", file, step("small.v"), `${MIDDLE_SIDE}`, ...size, ...toSrgb]);
+  await run("vips", ["thumbnail", file, step("small.v"), `${MINIATURE_SIDE}`, ...size, ...toSrgb]);
   await run("vips", ["colourspace", step("small.v"), step("srgb.v"), "srgb"]);
   await run("vips", ["rawsave", step("srgb.v"), step("pixels.raw")]);
-
-  const pixels = fs.readFileSync(step("pixels.raw"));
-  const bands = pixels.length / MIDDLE_SIDE ** 2;
-  const block = MIDDLE_SIDE / SIDE;
-  const means = new Float64Array(SIDE * SIDE * 3);
-  for (let pixel = 0; pixel < MIDDLE_SIDE ** 2; pixel += 1) {
-    const cell =
-      Math.floor(pixel / MIDDLE_SIDE / block) * SIDE + Math.floor((pixel % MIDDLE_SIDE) / block);
-    const opacity = bands === 4 ? pixels[pixel * bands + 3] / 255 : 1;
-    for (let band = 0; band < 3; band += 1) {
-      means[cell * 3 + band] += (255 - (255 - pixels[pixel * bands + band]) * opacity) / block ** 2;
-    }
-  }
-  return means;
-}
-
-/** The mean difference between two pictures' miniatures, from 0 to 255. */
-export async function pictureDifference(original, finished, scratchFolder) {
-  const a = await miniature(original, scratchFolder);
-  const b = await miniature(finished, scratchFolder);
-  return a.reduce((total, value, index) => total + Math.abs(value - b[index]), 0) / a.length;
+  return fs.readFileSync(step("pixels.raw"));
 }

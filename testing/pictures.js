@@ -39,6 +39,27 @@ export function detailed(width, height, { grain = 4, seed = 1 } = {}) {
   });
 }
 
+/** A 12 MP JPEG of off-white paper with small print, lit unevenly, with a sensor's noise. */
+export async function photographedPaper() {
+  const [width, height] = [3024, 4032];
+  const random = seededRandom(2);
+  const strokes = [];
+  for (let y = 400; y < height - 400; y += 64) {
+    for (let x = 300; x < width - 300; x += random() < 0.2 ? 50 : 20) {
+      strokes.push(`M${x} ${y}v${-14 - 14 * random()}l${12 * random()} ${20 * random()}`);
+    }
+  }
+  const sheet = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+    <radialGradient id="light" r=".8"><stop stop-color="#f0e9dc"/><stop offset="1" stop-color="#c3c4c0"/></radialGradient>
+    <rect width="100%" height="100%" fill="url(#light)"/>
+    <path d="${strokes.join("")}" fill="none" stroke="#333" stroke-width="3"/></svg>`;
+  const noise = await detailed(504, 504, { grain: 2 }).ensureAlpha(0.03).png().toBuffer();
+  return sharp(Buffer.from(sheet))
+    .composite([{ input: noise, tile: true }])
+    .jpeg({ quality: 92 })
+    .toBuffer();
+}
+
 /** Red in the middle, and transparent black around it. */
 export const cutOut = (width, height) =>
   drawn(width, height, (x, y) =>

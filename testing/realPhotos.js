@@ -3,22 +3,27 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 import { BUILT_IN_PRESETS } from "../app/utils/presets/builtIns.js";
-import { exifToolTags, metadataIn, pictureDifference } from "./judge.js";
+import { exifToolTags, metadataIn, miniatureByVips } from "./judge.js";
+import { colorCast, meanDifference } from "./miniatures.js";
 
 export const PHOTOS_DIR = process.env.PHOTOS_DIR && path.resolve(process.env.PHOTOS_DIR);
 export const NO_PHOTOS = "Real photos are skipped: set PHOTOS_DIR to a folder with a manifest.json";
 
-const TINY_PRESET = {
-  id: "tiny",
-  name: "20 KB",
+const ONLINE_FORM = BUILT_IN_PRESETS[1];
+const [TIGHT, TIGHTER, TINY] = [200, 50, 20].map((kilobytes) => ({
+  id: `${kilobytes}-kb`,
+  name: `${kilobytes} KB`,
   maxLongEdgePx: null,
-  maxBytes: 20480,
+  maxBytes: kilobytes * 1024,
   builtInKey: null,
   sortOrder: 4,
   updatedAt: "2027-01-01T00:00:00.000Z",
-};
-export const FIVE_PRESETS = [...BUILT_IN_PRESETS, TINY_PRESET];
-export const PRESETS_TO_RUN = process.env.ALL_PRESETS ? FIVE_PRESETS : [BUILT_IN_PRESETS[1]];
+}));
+export const FIVE_PRESETS = [...BUILT_IN_PRESETS, TINY];
+export const SIZE_ONLY_PRESETS = [ONLINE_FORM, TIGHT, TIGHTER, TINY];
+export const PRESETS_TO_RUN = process.env.ALL_PRESETS
+  ? [...FIVE_PRESETS, TIGHT, TIGHTER]
+  : [ONLINE_FORM];
 
 export const realPhotos = () =>
   PHOTOS_DIR ? JSON.parse(fs.readFileSync(path.join(PHOTOS_DIR, "manifest.json"), "utf8")) : [];
@@ -26,7 +31,7 @@ export const realPhotos = () =>
 const isOfKind = (photo, ...kinds) => kinds.some((kind) => photo.kinds.includes(kind));
 
 export const mustBeRefused = (photo) => isOfKind(photo, "must-refuse", "tiff");
-export const isHdr = (photo) => isOfKind(photo, "hdr-pq", "hdr-hlg");
+const isHdr = (photo) => isOfKind(photo, "hdr-pq", "hdr-hlg");
 
 const decodersDisagreeOnRotation = (photo) =>
   isOfKind(photo, "exif-orientation-without-irot") ||
@@ -38,12 +43,27 @@ function standardName({ profile }) {
 }
 
 // Converters differ on these by design, so they only have to be recognizably the same picture.
-function allowedDifference(photo, preset) {
+function roomForKind(photo) {
   // libvips does not tone-map, and guesses a press profile for CMYK that has none.
   if (isHdr(photo) || (isOfKind(photo, "cmyk", "ycck") && !photo.profile)) return 40;
   const isIcon = Math.max(photo.width, photo.height) < 128;
-  if (isIcon || isOfKind(photo, "cmyk", "gray", "icc-over-64k")) return 20;
-  return preset.maxBytes <= 20480 ? 7 : 3.5;
+  return isIcon || isOfKind(photo, "cmyk", "gray", "icc-over-64k") ? 20 : null;
+}
+
+const allowedDifference = (preset) => (preset === TINY ? 7 : 3.5);
+export const allowedCast = (preset) => (preset === TINY ? 8 : 6);
+
+async function pictureFaults(photo, preset, file, { extraDifference = 0 }) {
+  if (decodersDisagreeOnRotation(photo)) return [];
+  const original = await miniatureByVips(path.join(PHOTOS_DIR, photo.file), path.dirname(file));
+  const finished = await miniatureByVips(file, path.dirname(file));
+  return [
+    ["picture differs by", meanDifference, allowedDifference(preset) + extraDifference],
+    ["color cast of", colorCast, allowedCast(preset)],
+  ].map(([words, measure, allowed]) => {
+    const value = measure(original, finished);
+    return !(value <= (roomForKind(photo) ?? allowed)) && `${words} ${value.toFixed(1)}`;
+  });
 }
 
 function sizeFaults(photo, preset, { width, height, bytes, reducedEdgePx, targetMet }) {
@@ -73,7 +93,7 @@ function reportFaults(photo, before, { hidesGps }) {
     profile: standardName(photo),
     hasLocation: photo.hasLocation && !isLocationHidden,
     hasCameraOrTime: photo.hasCameraOrTime,
-    orientation: photo.orientation,
+    orientation: isOfKind(photo, "exif-orientation-without-irot") ? 1 : photo.orientation,
   };
   return Object.keys(expected).map(
     (key) => before[key] !== expected[key] && `original's ${key}: ${before[key]}`,
@@ -90,10 +110,6 @@ export async function faultsOf(photo, preset, shown, fileBytes, platform = {}) {
     const file = path.join(scratch, "finished.jpg");
     fs.writeFileSync(file, fileBytes);
     const tags = await exifToolTags(file);
-    const original = path.join(PHOTOS_DIR, photo.file);
-    const difference = decodersDisagreeOnRotation(photo)
-      ? 0
-      : await pictureDifference(original, file, scratch);
     const profile = standardName({ profile: tags["ICC_Profile:ProfileDescription"] });
     return [
       ...sizeFaults(photo, preset, shown),
@@ -104,8 +120,7 @@ export async function faultsOf(photo, preset, shown, fileBytes, platform = {}) {
       profile !== shown.profile && `profile ${profile} shown as ${shown.profile}`,
       isOfKind(photo, "display-p3") && profile !== "Display P3" && `P3 became ${profile}`,
       tags["ICC-header:ColorSpaceData"] !== "RGB " && "the profile is not RGB",
-      !(difference <= allowedDifference(photo, preset) + (platform.extraDifference ?? 0)) &&
-        `picture differs by ${difference.toFixed(1)}`,
+      ...(await pictureFaults(photo, preset, file, platform)),
     ]
       .filter(Boolean)
       .map((fault) => `${photo.file}: ${fault}`);

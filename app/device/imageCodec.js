@@ -1,53 +1,50 @@
-import { SaveFormat } from "expo-image-manipulator";
+import { SRGB } from "../utils/color/colorSpaces";
+import { longEdgeOf, settleSize } from "../utils/conversion/sizing";
 import { failingAs, REASONS } from "../utils/failures";
 import { encodedColorSpace } from "../utils/jpeg/encodedColorSpace";
 import { decodeOriginal } from "./phone/decodeOriginal";
-import { resize, saveAsBytes } from "./phone/nativeImages";
-import { isTransparentAnywhere, onWhite } from "./phone/whiteBackground";
+import { jpegEncoderFor } from "./phone/jpegEncoder";
+import { consuming, resize } from "./phone/nativeImages";
+import { flattened, probe } from "./phone/pixelPass";
 
-async function withoutTransparency(image) {
-  let isKept = false;
+// The pixel pass takes seconds, so encodes of the unfinished picture first tell how much of it counts.
+async function flattenedAsNeeded(image, source, { edgeNeededOf = longEdgeOf, ...options }) {
+  const draft = jpegEncoderFor(image, () => SRGB);
+  const edge = await consuming(draft, edgeNeededOf);
+  if (edge === longEdgeOf(image)) return flattened(image, options);
+  const smaller = await resize(image, settleSize(source, image, edge));
+  return consuming(smaller, () => flattened(smaller, options));
+}
+
+async function finished(decoded, source, options) {
+  let image = null;
   try {
-    isKept = !(await isTransparentAnywhere(image));
-    return isKept ? image : await onWhite(image);
+    const { isTransparent, hdr } = source.mayHaveAlpha || source.hdr ? await probe(decoded) : {};
+    image =
+      isTransparent || hdr
+        ? await flattenedAsNeeded(decoded, source, { ...options, hdr })
+        : decoded;
+    return image;
   } finally {
-    if (!isKept) image.release();
+    if (image !== decoded) decoded.release();
   }
 }
 
 /** The phones' ImageCodec. */
 export const imageCodec = {
-  async open(source, maxEdge) {
+  // The system kills an app that holds too much, and JavaScript has one thread for the pixel pass.
+  photosAtOnce: 1,
+  pixelsAtOnce: 50e6,
+
+  async open(source, maxEdge, options) {
     const decoded = await decodeOriginal(source, maxEdge);
-    const full = source.mayHaveAlpha
-      ? await failingAs(REASONS.notEncoded, () => withoutTransparency(decoded))
-      : decoded;
-    // The search tries several qualities at one size, so the last smaller copy is kept.
-    let smaller = null;
-
-    async function atSize(width, height) {
-      const held = [full, smaller].find(
-        (image) => image?.width === width && image.height === height,
-      );
-      if (held) return held;
-      smaller?.release();
-      smaller = null;
-      smaller = await resize(full, { width, height });
-      return smaller;
-    }
-
+    const image = await failingAs(REASONS.notEncoded, () => finished(decoded, source, options));
+    const encoder = jpegEncoderFor(image, encodedColorSpace);
     return {
-      width: full.width,
-      height: full.height,
-      async encode(width, height, quality) {
-        // Android truncates compress × 100, which would turn 29, 57 and 58 into one less.
-        const options = { format: SaveFormat.JPEG, compress: (quality + 0.25) / 100 };
-        const bytes = await saveAsBytes(await atSize(width, height), options);
-        return { bytes, colorSpace: encodedColorSpace(bytes) };
-      },
+      ...encoder,
       release() {
-        smaller?.release();
-        full.release();
+        encoder.release();
+        image.release();
       },
     };
   },

@@ -13,6 +13,7 @@ import {
   BLUE,
   cameraJpeg,
   colorError,
+  colorsAt,
   cutOut,
   detailed,
   drawn,
@@ -28,8 +29,10 @@ import {
   vipsProfile,
   withTags,
 } from "../../testing/profiles";
-import { REASONS } from "../utils/failures";
+import { QUALITIES } from "../utils/conversion/qualityScale";
+import { readSource } from "../utils/conversion/readSource";
 import { BUILT_IN_PRESETS } from "../utils/presets/builtIns";
+import { files } from "./files";
 import { imageCodec } from "./imageCodec";
 import { pickPhotos } from "./photoPicker";
 
@@ -71,10 +74,22 @@ test("a camera photo comes out within the limit with only JFIF, a profile and im
   expect(phone.decodes).toHaveLength(1);
 });
 
-test.each([1, 2, 3, 4, 5, 6, 7, 8])("orientation %i comes out upright", async (orientation) => {
-  const item = await convertOne(EMAIL, sideways(orientation, "jpeg", 1999, 1333));
-  expect([item.outputWidth, item.outputHeight]).toEqual([1280, 854]);
+// The decoder turns the picture. The app's part is to plan with the turned size and not turn again.
+test("a sideways photo is planned upright, so it needs one decode and gets exact edges", async () => {
+  const item = await convertOne(EMAIL, sideways(6, "jpeg", 1999, 1333));
+  expect(item).toMatchObject({ sourceWidth: 1999, outputWidth: 1280, outputHeight: 854 });
+  expect(phone.decodes).toHaveLength(1);
   expect(await colorError(outputOf(item))).toBeLessThan(8);
+});
+
+test("a detailed 48 MP photo is decoded once, and holds under 100 MB", async () => {
+  const item = await convertOne(
+    ONLINE_FORM,
+    detailed(8000, 6000, { grain: 12 }).jpeg({ quality: 92 }).toBuffer(),
+  );
+  expect(item).toMatchObject({ targetMet: true, reducedEdgePx: item.outputWidth });
+  expect(phone.decodes).toHaveLength(1);
+  expect(4 * phone.peakImagePixels).toBeLessThan(100e6);
 });
 
 test("a large photo is downsampled while it is decoded", async () => {
@@ -86,21 +101,27 @@ test("shrinking far does not turn fine stripes into false patterns", async () =>
   const stripes = drawn(3000, 60, (x) => (x % 2 ? WHITE : [0, 0, 0]));
   phone.photosToPick = [{ name: "stripes.png", bytes: await stripes.png().toBuffer() }];
   const [{ uri }] = await pickPhotos();
-  const image = await imageCodec.open({ uri, width: 3000, height: 60 }, 3000);
+  const image = await imageCodec.open(await readSource(uri, files), 3000);
   const { bytes } = await image.encode(333, 7, 90);
   image.release();
   const { channels } = await sharp(Buffer.from(bytes)).stats();
   expect(channels[0].stdev).toBeLessThan(10);
 });
 
-test("every whole quality reaches Android's encoder unchanged", async () => {
-  phone.isAndroid = true;
+test("each quality reaches the encoder as a setting of its own, between the scale's ends", async () => {
   phone.photosToPick = [{ name: "a.jpg", bytes: await quarters(8, 8).jpeg().toBuffer() }];
   const [{ uri }] = await pickPhotos();
-  const image = await imageCodec.open({ uri, width: 8, height: 8 }, 8);
-  const qualities = Array.from({ length: 81 }, (_, index) => 10 + index);
-  for (const quality of qualities) await image.encode(8, 8, quality);
-  expect(phone.saves.map(({ quality }) => quality)).toEqual(qualities);
+  const image = await imageCodec.open(await readSource(uri, files), 8);
+  for (const quality of QUALITIES) await image.encode(8, 8, quality);
+  const settings = phone.saves.map(({ compress }) => compress);
+  if (phone.isAndroid) {
+    expect(settings.map((compress) => Math.trunc(compress * 100))).toEqual(
+      Array.from({ length: 61 }, (_, index) => 30 + index),
+    );
+  } else {
+    expect([settings[0], settings.at(-1)]).toEqual([expect.closeTo(0.1), expect.closeTo(0.69)]);
+    expect(settings.slice(1).every((compress, index) => compress > settings[index])).toBe(true);
+  }
 });
 
 describe("transparency", () => {
@@ -140,6 +161,28 @@ describe("transparency", () => {
     ).toBeLessThan(8);
   });
 
+  test("is blended only at about the size that the limit leaves", async () => {
+    const picture = detailed(2400, 1800, { grain: 2 })
+      .ensureAlpha(0.9)
+      .png({ compressionLevel: 0 });
+    const item = await convertOne({ ...ONLINE_FORM, maxBytes: 200000 }, picture.toBuffer());
+    const [, ...strips] = phone.saves.filter(({ format }) => format === "png");
+    const blended = strips.reduce((sum, { width, height }) => sum + width * height, 0);
+    expect(item.outputWidth).toBeLessThan(1600);
+    expect(blended).toBeLessThan(1.6 * item.outputWidth * item.outputHeight);
+  });
+
+  test("stops at the next strip when its signal aborts, and leaves nothing", async () => {
+    phone.photosToPick = [{ name: "a.png", bytes: await cutOut(1000, 1000).png().toBuffer() }];
+    const [{ uri }] = await pickPhotos();
+    const stop = new AbortController();
+    const options = { signal: stop.signal, onWork: () => stop.abort() };
+    await expect(imageCodec.open(await readSource(uri, files), 1000, options)).rejects.toThrow();
+    files.discardSource(uri);
+    expect(phone.saves).toHaveLength(2);
+    expectNothingLeftBut([]);
+  });
+
   test("costs an opaque screenshot only a look at a small copy", async () => {
     await convertOne(ONLINE_FORM, quarters(1170, 2532).ensureAlpha().png().toBuffer());
     const pngs = phone.saves.filter(({ format }) => format === "png");
@@ -171,13 +214,21 @@ describe("color", () => {
     before.forEach((value, channel) => expect(Math.abs(value - after[channel])).toBeLessThan(4));
   });
 
-  test.each([16, 18])(
-    "HDR pixels from the encoder (transfer %i) fail the row",
-    async (transfer) => {
-      const item = await convertOne(EMAIL, taggedWith(hdrProfile(transfer)));
-      expect(item).toMatchObject({ state: "failed", error: REASONS.hdr });
-    },
-  );
+  test.each([
+    ["PQ", 16, 148],
+    ["HLG", 18, 191],
+  ])("%s becomes sRGB with a dark black and a bright white", async (_, transfer, diffuseWhite) => {
+    const signals = drawn(256, 128, (x) => Array(3).fill(x < 128 ? 10 : diffuseWhite));
+    const profile = profileChunk(await hdrProfile(transfer));
+    const item = await convertOne(EMAIL, insertAt(await signals.jpeg().toBuffer(), 2, profile));
+    const [[dark], [bright]] = await colorsAt(outputOf(item), [
+      [0.2, 0.5],
+      [0.8, 0.5],
+    ]);
+    expect(item.check).toMatchObject({ status: "checked", profileName: "sRGB" });
+    expect(dark).toBeLessThan(6);
+    expect(bright).toBeGreaterThan(215);
+  });
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { newId } from "../device/ids";
 import { imageCodec } from "../device/imageCodec";
 import { isDone, pendingItem } from "../utils/conversion/jobItem";
 import { runJob } from "../utils/conversion/runJob";
+import { REASONS } from "../utils/failures";
 
 export const isRunning = ({ jobs }) => jobs[0]?.state === "running";
 export const jobWithId =
@@ -11,7 +12,14 @@ export const jobWithId =
   ({ jobs }) =>
     jobs.find(({ id }) => id === jobId);
 
-export const useJobStore = create((set, get) => {
+const failedUnlessEnded = (item) =>
+  ["pending", "processing"].includes(item.state)
+    ? { ...item, state: "failed", error: REASONS.jobBroke }
+    : item;
+
+export const useJobStore = create((set) => {
+  let cancellation = null;
+
   const setJob = (jobId, fieldsFor) =>
     set(({ jobs }) => ({
       jobs: jobs.map((job) => (job.id === jobId ? { ...job, ...fieldsFor(job) } : job)),
@@ -35,20 +43,25 @@ export const useJobStore = create((set, get) => {
         photoProgress: 0,
         isCancelling: false,
       }));
+      cancellation = new AbortController();
+      const { signal } = cancellation;
       await runJob({
         items,
         preset,
         codec: imageCodec,
         files,
-        isCancelled: () => get().isCancelling,
+        signal,
         onProgress: (currentIndex, photoProgress) => set({ currentIndex, photoProgress }),
         onItem: (changed, fields) =>
           setItems(id, (item, index) => (index === changed ? { ...item, ...fields } : item)),
-      });
-      setJob(id, () => ({ state: get().isCancelling ? "cancelled" : "done" }));
+      }).catch(() => setItems(id, failedUnlessEnded));
+      setJob(id, () => ({ state: signal.aborted ? "cancelled" : "done" }));
     },
 
-    cancel: () => set({ isCancelling: true }),
+    cancel() {
+      set({ isCancelling: true });
+      cancellation.abort();
+    },
 
     toggle: (jobId, itemId) =>
       setItems(jobId, (item) =>

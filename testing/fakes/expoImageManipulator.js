@@ -8,8 +8,6 @@ import { asSharp, encodeJpeg, encodePng } from "./systemEncoder.js";
 export const SaveFormat = { JPEG: "jpeg", PNG: "png" };
 
 async function decode(uri, bounds) {
-  if (phone.isOutOfMemory)
-    throw new Error("java.lang.OutOfMemoryError: Failed to allocate a 48771084 byte allocation");
   const bitmap = await decodeBitmap(fs.readFileSync(fileURLToPath(uri)), bounds).catch((cause) => {
     throw new Error(phone.isAndroid ? "Loading bitmap failed" : `File '${uri}' is not readable`, {
       cause,
@@ -20,7 +18,9 @@ async function decode(uri, bounds) {
 }
 
 async function scale(bitmap, { width, height }) {
-  if (width === bitmap.width && height === bitmap.height) return bitmap;
+  // At the same size Android hands back the same bitmap, and iOS draws a new one.
+  if (width === bitmap.width && height === bitmap.height)
+    return phone.isAndroid ? bitmap : { ...bitmap };
   // Android samples once per pixel, so beyond 2:1 it skips pixels.
   const skipsPixels = phone.isAndroid && (bitmap.width > 2 * width || bitmap.height > 2 * height);
   const options = { fit: "fill", kernel: skipsPixels ? "nearest" : "linear" };
@@ -58,6 +58,12 @@ class ImageRef extends Handle {
     const images = [...phone.handles].filter((handle) => handle instanceof ImageRef);
     const bitmaps = [...new Set(images.map(({ held }) => held))];
     const pixels = bitmaps.reduce((sum, { width, height }) => sum + width * height, 0);
+    if (pixels > phone.maxImagePixels) {
+      this.release();
+      throw new Error(
+        `java.lang.OutOfMemoryError: Failed to allocate a ${4 * pixels} byte allocation`,
+      );
+    }
     phone.peakImagePixels = Math.max(phone.peakImagePixels, pixels);
   }
 
@@ -71,10 +77,8 @@ class ImageRef extends Handle {
 
   async saveAsync({ format, compress = 1 }) {
     const { width, height } = this;
-    const { bytes, quality } = await (format === "png"
-      ? encodePng(this.held)
-      : encodeJpeg(this.held, compress));
-    phone.saves.push({ format, width, height, quality });
+    const bytes = await (format === "png" ? encodePng(this.held) : encodeJpeg(this.held, compress));
+    phone.saves.push({ format, width, height, compress });
     await phone.onSave?.();
     const file = newCacheFile("ImageManipulator", `${randomUUID()}.${format}`);
     // iOS writes atomically and reports a failure; Android leaves half a file and says nothing.
@@ -92,6 +96,14 @@ class Context extends Handle {
       throw new Error("The fake takes both edges as whole numbers");
     }
     this.held.task = this.held.task.then((bitmap) => scale(bitmap, size));
+    return this;
+  }
+
+  crop({ originX: left, originY: top, width, height }) {
+    this.held.task = this.held.task.then(async (bitmap) => {
+      const data = await asSharp(bitmap).extract({ left, top, width, height }).raw().toBuffer();
+      return { ...bitmap, width, height, data };
+    });
     return this;
   }
 

@@ -32,16 +32,21 @@ export const jpegOfSize = (width, height, scanBytes = 100) =>
 
 /**
  * `bytesFor(width, height, quality)` sets each encode's size: make it large to miss a target.
- * A source whose URI holds "undecodable" fails to open.
+ * `beforeOpen(source, signal)` may throw or wait. A source whose URI holds "undecodable" fails.
  */
-export function fixedCodec(
+export function fixedCodec({
   bytesFor = (width, height, quality) => (width * height * quality) / 2000,
-) {
+  beforeOpen,
+  photosAtOnce = 3,
+} = {}) {
   const codec = {
+    photosAtOnce,
+    pixelsAtOnce: 50e6,
     opened: [],
     heldPixels: 0,
     peakPixels: 0,
-    async open(source, maxEdge) {
+    async open(source, maxEdge, { signal }) {
+      await beforeOpen?.(source, signal);
       if (source.uri.includes("undecodable")) throw new Error("Loading bitmap failed");
       const size = fitWithin(source, maxEdge);
       codec.opened.push(source.uri);

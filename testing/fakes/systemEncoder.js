@@ -33,19 +33,26 @@ async function extrasOf({ hasGainMap }) {
   };
 }
 
+// Apple divides its coarsest tables, whose step for flat brightness is 28, by 1 + 32 c³, and keeps
+// the standard Huffman tables. sharp takes no tables, so this scales its nearest ones to that step.
+function appleOptions(compress) {
+  const factor = 28 / (1 + 32 * compress ** 3) / 16;
+  const quality = Math.round(factor > 1 ? 50 / factor : 100 - 50 * factor);
+  return { quality, quantizationTable: 3, optimizeCoding: false };
+}
+
 export async function encodeJpeg(bitmap, compress) {
-  // Android truncates. Apple's scale is unknown, so this one only has to differ from libjpeg's.
-  const quality = phone.isAndroid
-    ? Math.trunc(compress * 100)
-    : Math.round(100 * Math.sqrt(compress));
+  const options = phone.isAndroid
+    ? { quality: Math.trunc(compress * 100) }
+    : appleOptions(compress);
   const background = phone.isAndroid ? "black" : "white";
   const image = bitmap.hasAlpha
     ? asSharp(bitmap).flatten({ background })
     : asSharp(bitmap).removeAlpha();
-  const plain = await image.jpeg({ quality }).toBuffer();
+  const plain = await image.jpeg(options).toBuffer();
   const { header, trailer = [] } = await extrasOf(bitmap);
   const profile = bitmap.profile ? profileChunk(bitmap.profile) : [];
-  return { quality, bytes: join(insertAt(plain, 2, JFIF, ...header, profile), trailer) };
+  return join(insertAt(plain, 2, JFIF, ...header, profile), trailer);
 }
 
 export async function encodePng(bitmap) {
@@ -56,5 +63,5 @@ export async function encodePng(bitmap) {
   const profile = bitmap.profile
     ? pngChunk("iCCP", join("icc\0\0", deflateSync(bitmap.profile)))
     : [];
-  return { bytes: insertAt(await image.toBuffer(), PNG_HEADER_END, profile) };
+  return insertAt(await image.toBuffer(), PNG_HEADER_END, profile);
 }

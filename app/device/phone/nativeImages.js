@@ -36,6 +36,9 @@ export function resize(image, target) {
   return render(context);
 }
 
+export const crop = (image, rectangle) =>
+  render(ImageManipulator.manipulate(image).crop(rectangle));
+
 /** The image as the bytes of a file, with no file left behind. */
 export async function saveAsBytes(image, options) {
   const { uri } = await image.saveAsync(options);

@@ -32,11 +32,11 @@ const ACTIONS = {
   async open(request) {
     const { source, maxEdge } = request;
     const decode = source.format === "heic" ? decodeHeic : decodeInBrowser;
-    const { picture, size, ...colors } = await decode(request);
+    const { picture, size } = await decode(request);
     try {
       const upright = settleSize(source, turnedSize(size, source.turn), maxEdge);
       full = paintOnWhite(picture, upright, source.turn);
-      return { ...upright, ...colors };
+      return upright;
     } finally {
       picture.close();
     }

@@ -23,7 +23,6 @@ export const pendingItem = (id, { name, uri }) => ({
   reducedEdgePx: null,
   isCapped: false,
   targetMet: false,
-  previewUri: null,
   check: null,
   selected: false,
   error: null,

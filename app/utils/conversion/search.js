@@ -1,78 +1,69 @@
-import { predictorFrom } from "./sizeModel.js";
-import { pixelsOf, shrinkLadder } from "./sizing.js";
+import { MIN_QUALITY, QUALITIES } from "./qualityScale.js";
+import { openQualities, openSteps, startingState, withMeasurement } from "./searchState.js";
+import { predictorFrom, sampleOf } from "./sizeModel.js";
 
-const MIN_QUALITY = 10;
-const MAX_QUALITY = 90;
-// With the preview, that makes at most 20 for a photo.
 const MAX_ENCODES = 19;
 const GUESSES_PER_SIZE = 4;
 
-const middleOf = (low, high) => (low + high) >> 1;
-const bisectionsFor = (low, high) => Math.ceil(Math.log2(high - low + 2));
+const middleOf = (list) => list[(list.length - 1) >> 1];
+const bisectionsFor = (count) => Math.ceil(Math.log2(count + 1));
+
+/** The most encodes that bisection needs from here. None means that the answer is proved. */
+function bisectionsLeft(state) {
+  const steps = openSteps(state).length;
+  if (steps > 0) return bisectionsFor(steps) + bisectionsFor(QUALITIES.length - 1);
+  return state.best ? bisectionsFor(openQualities(state, state.best.step).length) : 0;
+}
+
+function bisect(state) {
+  const steps = openSteps(state);
+  if (steps.length > 0) return { step: middleOf(steps), quality: MIN_QUALITY };
+  return { step: state.best.step, quality: middleOf(openQualities(state, state.best.step)) };
+}
+
+function guess(state, firstSample) {
+  const { ladder, limit, measured, best } = state;
+  const samples = measured.map(({ step, quality, bytes }) =>
+    sampleOf(ladder[step], quality, bytes),
+  );
+  const predict = predictorFrom(samples.length > 0 ? samples : [firstSample], limit);
+
+  const steps = openSteps(state);
+  const step =
+    steps.find((open) => predict(ladder[open], MIN_QUALITY) <= limit) ?? steps.at(-1) ?? best.step;
+  // The nearest quality, not the one below: both neighbors of the limit must be measured anyway.
+  const miss = (quality) => Math.abs(predict(ladder[step], quality) - limit);
+  const quality = openQualities(state, step).reduce((a, b) => (miss(a) < miss(b) ? a : b));
+  return { step, quality };
+}
+
+// The limit lies between two files of the right size, and guesses have still not found it.
+function isStalling(state) {
+  const { measured, best, limit } = state;
+  const atBestSize = measured.filter(({ step }) => step === best?.step);
+  return (
+    openSteps(state).length === 0 &&
+    atBestSize.length >= GUESSES_PER_SIZE &&
+    atBestSize.some(({ bytes }) => bytes > limit)
+  );
+}
 
 /**
- * Finds the highest quality that fits `maxBytes`, on the first step of the shrink ladder where one
- * does, or else the smallest attempt. Returns `{ size, quality, file, isReduced }`.
+ * Finds the highest quality that fits `limit`, on the first step of the `ladder` where one does, or
+ * else the smallest attempt. Returns `{ step, quality, file }`.
  *
- * Only measured files narrow the search. It follows predictions, and bisects instead once they
- * keep missing at one size, or once only bisection could still finish within MAX_ENCODES.
+ * It guesses, from `firstSample` on, and bisects instead once guesses stall or only bisection could
+ * still finish within MAX_ENCODES.
  */
-export async function findBestFit(fullSize, maxBytes, encode) {
-  const limit = maxBytes ?? Infinity;
-  const ladder = shrinkLadder(fullSize);
-  const measurements = [];
-  // For each step, the highest quality that is not known to be too big.
-  const ceilings = ladder.map(() => MAX_QUALITY);
-  let firstOpenStep = 0;
-  let best = null;
-  let latest = null;
-
-  const openQualities = (step) => [
-    step === best?.step ? best.quality + 1 : MIN_QUALITY,
-    ceilings[step],
-  ];
-
-  function nextCandidate() {
-    const lastOpenStep = (best?.step ?? ladder.length) - 1;
-    const isStepSettled = firstOpenStep > lastOpenStep;
-    const stillNeeded = isStepSettled
-      ? bisectionsFor(...openQualities(best.step))
-      : bisectionsFor(firstOpenStep, lastOpenStep) + bisectionsFor(MIN_QUALITY + 1, MAX_QUALITY);
-    if (stillNeeded === 0) return null;
-
-    const isStalling =
-      isStepSettled &&
-      ceilings[best.step] < MAX_QUALITY &&
-      measurements.filter(({ step }) => step === best.step).length >= GUESSES_PER_SIZE;
-    if (isStalling || measurements.length + stillNeeded >= MAX_ENCODES) {
-      return isStepSettled
-        ? { step: best.step, quality: middleOf(...openQualities(best.step)) }
-        : { step: middleOf(firstOpenStep, lastOpenStep), quality: MIN_QUALITY };
-    }
-
-    const predict = predictorFrom(measurements, limit);
-    const shouldFit = (step, quality) => predict(pixelsOf(ladder[step]), quality) <= limit;
-    let step = firstOpenStep;
-    while (step < lastOpenStep && !shouldFit(step, MIN_QUALITY)) step += 1;
-    let [lowest, quality] = openQualities(step);
-    // The nearest quality, not the one below: both neighbors of the limit must be measured anyway.
-    while (quality > lowest && !shouldFit(step, quality - 0.5)) quality -= 1;
-    return { step, quality };
+export async function findBestFit({ ladder, limit, firstSample, encode }) {
+  let state = startingState(ladder, limit);
+  let latest;
+  while (bisectionsLeft(state) > 0) {
+    const mustBisect =
+      isStalling(state) || state.measured.length + bisectionsLeft(state) >= MAX_ENCODES;
+    const candidate = mustBisect ? bisect(state) : guess(state, firstSample);
+    latest = { ...candidate, file: await encode(ladder[candidate.step], candidate.quality) };
+    state = withMeasurement(state, candidate, latest.file);
   }
-
-  while (firstOpenStep < ladder.length) {
-    const candidate = nextCandidate();
-    if (!candidate) break;
-    const { step, quality } = candidate;
-    const file = await encode(ladder[step], quality);
-    measurements.push({ step, pixels: pixelsOf(ladder[step]), quality, bytes: file.length });
-    latest = { step, quality, file };
-
-    if (file.length <= limit) best = latest;
-    else if (quality > MIN_QUALITY) ceilings[step] = quality - 1;
-    else firstOpenStep = step + 1;
-  }
-
-  const { step, quality, file } = best ?? latest;
-  return { size: ladder[step], quality, file, isReduced: step > 0 };
+  return state.best ?? latest;
 }

@@ -1,36 +1,37 @@
 import * as fc from "fast-check";
 import { seededRandom } from "../../../testing/pictures.js";
+import { libjpegSetting } from "./qualityScale.js";
 import { findBestFit } from "./search.js";
+import { sampleOfOriginal } from "./sizeModel.js";
+import { shrinkLadder } from "./sizing.js";
 
-const MAX_ENCODES_WITHOUT_PREVIEW = 19;
+const MAX_ENCODES = 19;
 
-// The rule as it is written, with no shortcut.
+// The rule as it is written, with no shortcut. `bytesAt` takes an edge and the encoder's setting.
 function literalAnswer(longEdge, maxBytes, bytesAt) {
   for (let edge = longEdge; ; edge = Math.max(320, Math.floor(edge * 0.9))) {
     for (let quality = 90; quality >= 10; quality -= 1) {
-      if (bytesAt(edge, quality) <= maxBytes) return { edge, quality };
+      if (bytesAt(edge, libjpegSetting(quality)) <= maxBytes) return { edge, quality };
     }
     if (edge <= 320) return { edge, quality: 10 };
   }
 }
 
-async function search(longEdge, maxBytes, bytesAt) {
-  let encodes = 0;
-  const fit = await findBestFit(
-    { width: longEdge, height: Math.ceil(longEdge * 0.75) },
-    maxBytes,
-    async ({ width }, quality) => {
-      encodes += 1;
-      return { length: bytesAt(width, quality) };
+async function search(longEdge, limit, bytesAt) {
+  const source = { width: longEdge, height: Math.ceil(longEdge * 0.75) };
+  const ladder = shrinkLadder(source, longEdge);
+  const encodes = [];
+  const { step, quality, file } = await findBestFit({
+    ladder,
+    limit,
+    firstSample: sampleOfOriginal(source),
+    async encode({ width }, tried) {
+      encodes.push(`${width} px at ${libjpegSetting(tried)}`);
+      return { length: bytesAt(width, libjpegSetting(tried)) };
     },
-  );
-  return {
-    edge: fit.size.width,
-    quality: fit.quality,
-    bytes: fit.file.length,
-    isReduced: fit.isReduced,
-    encodes,
-  };
+  });
+  expect(new Set(encodes).size).toBe(encodes.length);
+  return { edge: ladder[step].width, quality, bytes: file.length, encodes: encodes.length };
 }
 
 // Rising in both edge and quality, with plateaus and cliffs that no model would expect.
@@ -68,11 +69,8 @@ test("on any rising curve it gives the literal answer within the encode budget",
   const property = fc.asyncProperty(longEdge, maxBytes, curve, async (edge, limit, shape) => {
     const bytesAt = risingCurve(shape);
     const found = await search(edge, limit, bytesAt);
-    expect(found).toMatchObject({
-      ...literalAnswer(edge, limit, bytesAt),
-      isReduced: found.edge < edge,
-    });
-    expect(found.encodes).toBeLessThanOrEqual(MAX_ENCODES_WITHOUT_PREVIEW);
+    expect(found).toMatchObject(literalAnswer(edge, limit, bytesAt));
+    expect(found.encodes).toBeLessThanOrEqual(MAX_ENCODES);
   });
   await fc.assert(property, { seed: 5, numRuns: 3000 });
 });
@@ -80,11 +78,11 @@ test("on any rising curve it gives the literal answer within the encode budget",
 test("it keeps the budget against sizes that mislead it at every step", async () => {
   // Every file is a byte from the limit, so each prediction is the nearest candidate.
   for (let answer = 320; answer <= 65500; answer = Math.ceil(answer * 1.1)) {
-    for (const bestQuality of [10, 11, 37, 64, 89, 90]) {
-      const bytesAt = (edge, quality) => (edge <= answer && quality <= bestQuality ? 50000 : 50001);
+    for (const bestSetting of [30, 31, 47, 64, 89, 90]) {
+      const bytesAt = (edge, setting) => (edge <= answer && setting <= bestSetting ? 50000 : 50001);
       const found = await search(65500, 50000, bytesAt);
       expect(found).toMatchObject(literalAnswer(65500, 50000, bytesAt));
-      expect(found.encodes).toBeLessThanOrEqual(MAX_ENCODES_WITHOUT_PREVIEW);
+      expect(found.encodes).toBeLessThanOrEqual(MAX_ENCODES);
     }
   }
 });
@@ -101,13 +99,13 @@ test("on a bumpy curve it is over the limit only at the smallest attempt", async
     );
     if (found.bytes > limit)
       expect(found).toMatchObject({ edge: Math.min(edge, 320), quality: 10 });
-    expect(found.encodes).toBeLessThanOrEqual(MAX_ENCODES_WITHOUT_PREVIEW);
+    expect(found.encodes).toBeLessThanOrEqual(MAX_ENCODES);
   });
   await fc.assert(property, { seed: 6, numRuns: 1000 });
 });
 
 test("without a size limit it encodes once, at quality 90", async () => {
-  expect(await search(8000, null, () => 9e7)).toMatchObject({
+  expect(await search(8000, Infinity, () => 9e7)).toMatchObject({
     edge: 8000,
     quality: 90,
     encodes: 1,

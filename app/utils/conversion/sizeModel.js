@@ -1,33 +1,60 @@
-// Guesses a JPEG's size, so that the search tries likely candidates first. A bad guess costs
-// encodes, never correctness.
+// Guesses a JPEG's size from samples, which are `{ pixels, fineness, bytes }`. A bad guess costs
+// time, never correctness.
 //
-//   log(bytes) = level + slope × fineness(quality) + PIXEL_EXPONENT × log(pixels)
+//   log(bytes) = level + slope × log(fineness) + PIXEL_EXPONENT × log(pixels)
+
+import { fineness } from "./qualityScale.js";
+import { pixelsOf } from "./sizing.js";
 
 const PIXEL_EXPONENT = 0.85;
-const TYPICAL_SLOPE = 0.7;
+const TYPICAL_SLOPE = 0.72;
 const MIN_SLOPE = 0.2;
-const TYPICAL_PHOTO = { pixels: 2e6, quality: 90, bytes: 350e3 };
+const TYPICAL_PHOTO = { pixels: 2e6, fineness: 5, bytes: 350e3 };
 
-// Encoders scale their quantization tables by about this much; size follows its logarithm.
-const fineness = (quality) => -Math.log(quality < 50 ? 50 / quality : 2 - quality / 50);
+// The mean of the steps that `coding.step` reads, in the standard table.
+const STANDARD_STEP = 17.3;
+// An original also holds sensor noise, which any lower quality drops.
+const SHARE_WITHOUT_NOISE = 0.85;
+// Phones' HEICs are about as long as a JPEG of this fineness.
+const HEIC_FINENESS = 2.2;
+
+export const sampleOf = (size, quality, bytes) => ({
+  pixels: pixelsOf(size),
+  fineness: fineness(quality),
+  bytes,
+});
+
+/** The original as the first sample, where its length says something about its detail. */
+export function sampleOfOriginal({ format, size, coding, ...source }) {
+  const pixels = pixelsOf(source);
+  if (format === "heic") return { pixels, fineness: HEIC_FINENESS, bytes: size };
+  if (!coding) return TYPICAL_PHOTO;
+  const bytes = coding.scanBytes * SHARE_WITHOUT_NOISE;
+  return { pixels, fineness: STANDARD_STEP / coding.step, bytes };
+}
 
 function slopeBetween(a, b) {
-  const measured = Math.log(a.bytes / b.bytes) / (fineness(a.quality) - fineness(b.quality));
+  const measured = Math.log(a.bytes / b.bytes) / Math.log(a.fineness / b.fineness);
   return Math.max(MIN_SLOPE, measured);
 }
 
-/** From `{ pixels, quality, bytes }` measurements, a function that predicts bytes near `limit`. */
-export function predictorFrom(measurements, limit) {
+/** A function from a size and a quality to bytes, which is most exact near `limit`. */
+export function predictorFrom(samples, limit) {
   const miss = ({ bytes }) => Math.abs(Math.log(bytes / limit));
-  const [nearest = TYPICAL_PHOTO, ...others] = [...measurements].sort((a, b) => miss(a) - miss(b));
-  // Two files of equal length, from an encoder with coarse steps, say nothing about the slope.
-  const sameSize = others.find(
-    ({ pixels, bytes }) => pixels === nearest.pixels && bytes !== nearest.bytes,
-  );
-  const slope = sameSize ? slopeBetween(nearest, sameSize) : TYPICAL_SLOPE;
+  const nearestFirst = [...samples].sort((a, b) => miss(a) - miss(b));
 
-  return (pixels, quality) =>
-    nearest.bytes *
-    Math.exp(slope * (fineness(quality) - fineness(nearest.quality))) *
-    (pixels / nearest.pixels) ** PIXEL_EXPONENT;
+  return (size, quality) => {
+    const pixels = pixelsOf(size);
+    const base = nearestFirst.find((sample) => sample.pixels === pixels) ?? nearestFirst[0];
+    // Two files of equal length, from an encoder with coarse steps, say nothing about the slope.
+    const other = nearestFirst.find(
+      (sample) => sample.pixels === base.pixels && sample.bytes !== base.bytes,
+    );
+    const slope = other ? slopeBetween(base, other) : TYPICAL_SLOPE;
+    return (
+      base.bytes *
+      (fineness(quality) / base.fineness) ** slope *
+      (pixels / base.pixels) ** PIXEL_EXPONENT
+    );
+  };
 }

@@ -1,10 +1,11 @@
-export const MAX_PIXELS = 50e6;
+const MAX_PIXELS = 50e6;
 export const MIN_LONG_EDGE = 320;
 // What JPEG encoders accept.
 const MAX_JPEG_EDGE = 65500;
 
 export const longEdgeOf = ({ width, height }) => Math.max(width, height);
 export const pixelsOf = ({ width, height }) => width * height;
+export const isSameSize = (a, b) => a.width === b.width && a.height === b.height;
 
 /** The same shape within `maxEdge`, never larger than `size`. */
 export function fitWithin(size, maxEdge) {
@@ -21,6 +22,9 @@ export function targetLongEdge(source, preset) {
   return edge;
 }
 
+export const isOverPixelCap = (source, preset) =>
+  pixelsOf(fitWithin(source, preset.maxLongEdgePx ?? Infinity)) > MAX_PIXELS;
+
 /**
  * The exact size to give a decoded picture. A downsampling decoder may be a pixel off, so the
  * header's shape wins, unless the decoder saw another shape: it cropped or turned the picture.
@@ -33,22 +37,12 @@ export function settleSize(source, decoded, maxEdge) {
   return isPixelOff && longEdgeOf(source) > maxEdge ? planned : actual;
 }
 
-/** `size`, then each 10% smaller, down to the minimum long edge. */
-export function shrinkLadder(size) {
-  const ladder = [fitWithin(size, Infinity)];
-  for (let edge = longEdgeOf(size); edge > MIN_LONG_EDGE;) {
+/** The shape within `firstEdge`, then each 10% smaller, down to the minimum long edge. */
+export function shrinkLadder(shape, firstEdge) {
+  const ladder = [fitWithin(shape, firstEdge)];
+  for (let edge = longEdgeOf(ladder[0]); edge > MIN_LONG_EDGE;) {
     edge = Math.max(MIN_LONG_EDGE, Math.floor(edge * 0.9));
-    ladder.push(fitWithin(size, edge));
+    ladder.push(fitWithin(shape, edge));
   }
   return ladder;
-}
-
-// However flat a picture is, a color JPEG spends two bits on each of the six blocks of 16 × 16 px.
-const MAX_PIXELS_PER_BYTE = (16 * 16 * 8) / 12;
-
-/** The first long edge on the ladder from `edge` at which any JPEG at all could fit `maxBytes`. */
-export function firstPossibleEdge(source, edge, maxBytes) {
-  const maxPixels = (maxBytes ?? Infinity) * MAX_PIXELS_PER_BYTE;
-  const ladder = shrinkLadder(fitWithin(source, edge));
-  return longEdgeOf(ladder.find((size) => pixelsOf(size) <= maxPixels) ?? ladder.at(-1));
 }

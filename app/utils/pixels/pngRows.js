@@ -1,21 +1,25 @@
-// Row-by-row reading of the PNGs that a phone's own encoder saves: gray or RGB with alpha, 8 or
-// 16 bits, not interlaced. PNG libraries decode in one call, which would freeze the screen for
-// seconds without a JIT, and cannot skip channels.
+// The rows of the PNGs that a phone's own encoder saves: gray or RGB, with or without alpha, 8 or
+// 16 bits, not interlaced. PNG libraries undo every filter, which takes seconds without a JIT.
 
-import { inflateInSlices } from "../inflate.js";
-import { pngChunks } from "./pngChunks.js";
+import { unzlibSync } from "fflate";
+import { concatBytes } from "../bytes.js";
+import { pngChunks, readPngHeader } from "./pngChunks.js";
 
-// PNG's filters 1 to 4. Each restores the bytes at `first`, `first + step`, … from their left
-// and upper neighbors; rows carry one blank pixel in front, so the first pixel is no special case.
+export const NO_FILTER = 0;
+
+// PNG's filters 1 to 4. Each restores the bytes at `first`, `first + step`, … from their left and
+// upper neighbors, so every channel, and each byte of a 16-bit one, stands alone.
 const UNFILTERS = {
   1: (row, above, first, step, end) => {
-    for (let i = first; i < end; i += step) row[i] += row[i - step];
+    for (let i = first + step; i < end; i += step) row[i] += row[i - step];
   },
   2: (row, above, first, step, end) => {
     for (let i = first; i < end; i += step) row[i] += above[i];
   },
   3: (row, above, first, step, end) => {
-    for (let i = first; i < end; i += step) row[i] += (row[i - step] + above[i]) >> 1;
+    let left = 0;
+    for (let i = first; i < end; i += step)
+      left = row[i] = (row[i] + ((left + above[i]) >> 1)) & 0xff;
   },
   4: (row, above, first, step, end) => {
     let left = 0;
@@ -38,39 +42,49 @@ const UNFILTERS = {
   },
 };
 
-/** Where the samples of a pixel lie. Of a 16-bit sample only the high byte is used. */
-export function pixelLayout({ bitDepth, hasColor }) {
+/** Where the high byte of each sample lies in a pixel. Gray stands for all three colors. */
+export function pixelLayout({ bitDepth, hasColor, hasAlpha }) {
   const sampleBytes = bitDepth / 8;
-  const colors = (hasColor ? [0, 1, 2] : [0]).map((channel) => channel * sampleBytes);
-  const alpha = colors.length * sampleBytes;
-  return { colors, alpha, pixelBytes: alpha + sampleBytes };
+  const colors = [0, 1, 2].map((channel) => (hasColor ? channel * sampleBytes : 0));
+  const colorBytes = colors[2] + sampleBytes;
+  return {
+    colors,
+    alpha: hasAlpha ? colorBytes : null,
+    sampleBytes,
+    pixelBytes: colorBytes + (hasAlpha ? sampleBytes : 0),
+  };
 }
 
-/** Yields each row, valid until the next, with only the bytes at `offsets` in a pixel restored. */
-export function* pngRows(png, header, offsets) {
-  const { pixelBytes } = pixelLayout(header);
-  const rowEnd = (header.width + 1) * pixelBytes;
-  const filterAt = pixelBytes - 1;
-  let [row, above] = [new Uint8Array(rowEnd), new Uint8Array(rowEnd)];
-  let filled = filterAt;
-  let rowsLeft = header.height;
-
-  const compressed = pngChunks(png).filter(({ type }) => type === "IDAT");
-  for (const slice of inflateInSlices(compressed.map(({ data }) => data))) {
-    for (let used = 0; used < slice.length;) {
-      const part = slice.subarray(used, used + rowEnd - filled);
-      row.set(part, filled);
-      used += part.length;
-      filled += part.length;
-      if (filled < rowEnd) continue;
-
-      const unfilter = UNFILTERS[row[filterAt]];
-      row[filterAt] = 0;
-      for (const offset of offsets) unfilter?.(row, above, pixelBytes + offset, pixelBytes, rowEnd);
-      yield row.subarray(pixelBytes);
-      [row, above, filled] = [above, row, filterAt];
-      rowsLeft -= 1;
+/** Undoes the rows' filters in place, for the bytes at `offsets` in each pixel. */
+export function unfilter(rows, { pixelBytes }, offsets = Array(pixelBytes).keys()) {
+  const distinctOffsets = new Set(offsets);
+  let above = new Uint8Array(rows[0].bytes.length);
+  for (const row of rows) {
+    for (const offset of distinctOffsets) {
+      UNFILTERS[row.filter]?.(row.bytes, above, offset, pixelBytes, above.length);
     }
+    row.filter = NO_FILTER;
+    above = row.bytes;
   }
-  if (rowsLeft !== 0) throw new RangeError("The PNG's rows do not match its header");
+}
+
+/**
+ * The `layout` and the `rows`, each `{ filter, bytes }`. Only the first row is unfiltered, so that
+ * the rows can follow those of any other picture.
+ */
+export function readPngRows(png) {
+  const header = readPngHeader(png);
+  const layout = pixelLayout(header);
+  const compressed = pngChunks(png).filter(({ type }) => type === "IDAT");
+  const data = unzlibSync(concatBytes(compressed.map((chunk) => chunk.data)));
+  const stride = 1 + header.width * layout.pixelBytes;
+  if (data.length !== stride * header.height) {
+    throw new RangeError("The PNG's rows do not match its header");
+  }
+  const rows = Array.from({ length: header.height }, (_, y) => ({
+    filter: data[y * stride],
+    bytes: data.subarray(y * stride + 1, (y + 1) * stride),
+  }));
+  unfilter(rows.slice(0, 1), layout);
+  return { layout, rows };
 }

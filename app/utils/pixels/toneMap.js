@@ -44,22 +44,25 @@ export function toneMapToSrgb(samples, { bitDepth, transfer, primariesCode }) {
     { length: SRGB_STEPS + 1 },
     (_, step) => 255 * srgbSignal(step / SRGB_STEPS),
   );
-  const m = MATRIX_BY_PRIMARIES_CODE[primariesCode] ?? BT2020_TO_SRGB;
+  const [rr, rg, rb, gr, gg, gb, br, bg, bb] =
+    MATRIX_BY_PRIMARIES_CODE[primariesCode] ?? BT2020_TO_SRGB;
 
   const pixels = new Uint8ClampedArray(samples.length);
-  for (let i = 0; i < samples.length; i += 4) {
+  // No calls to Math in here: they are slow without a JIT.
+  for (let i = 0, end = samples.length; i < end; i += 4) {
     const r = lightOf[samples[i]];
     const g = lightOf[samples[i + 1]];
     const b = lightOf[samples[i + 2]];
-    const red = Math.max(0, m[0] * r + m[1] * g + m[2] * b);
-    const green = Math.max(0, m[3] * r + m[4] * g + m[5] * b);
-    const blue = Math.max(0, m[6] * r + m[7] * g + m[8] * b);
+    const red = rr * r + rg * g + rb * b;
+    const green = gr * r + gg * g + gb * b;
+    const blue = br * r + bg * g + bb * b;
     // One factor for all three channels keeps the hue.
-    const peak = Math.max(red, green, blue);
-    const scale = SRGB_STEPS * (peak > KNEE ? easeHighlight(peak) / peak : 1);
-    pixels[i] = byteOf[Math.round(red * scale)];
-    pixels[i + 1] = byteOf[Math.round(green * scale)];
-    pixels[i + 2] = byteOf[Math.round(blue * scale)];
+    let peak = red > green ? red : green;
+    if (blue > peak) peak = blue;
+    const scale = peak > KNEE ? (SRGB_STEPS * easeHighlight(peak)) / peak : SRGB_STEPS;
+    if (red > 0) pixels[i] = byteOf[(red * scale + 0.5) | 0];
+    if (green > 0) pixels[i + 1] = byteOf[(green * scale + 0.5) | 0];
+    if (blue > 0) pixels[i + 2] = byteOf[(blue * scale + 0.5) | 0];
     pixels[i + 3] = (255 * samples[i + 3]) / maxSample;
   }
   return pixels;

@@ -1,0 +1,51 @@
+// The phones' modules can neither fill a background nor tone-map, and Android's JPEGs turn
+// transparency black. So such pictures go through JavaScript, as PNG.
+
+import { SaveFormat } from "expo-image-manipulator";
+import { longEdgeOf } from "../../utils/conversion/sizing";
+import { flattener, hasTransparentPixels } from "../../utils/pixels/flatten";
+import { describeSource } from "../../utils/source/describeSource";
+import { newId } from "../ids";
+import { deleteCachedCopy, writeToCache } from "./cacheFolders";
+import { consuming, crop, decodeWithin, resize, saveAsBytes } from "./nativeImages";
+
+// After three halvings, one transparent pixel still lowers its block's alpha by 4 of 255.
+const PROBE_BLOCK = 8;
+// The screen updates between strips.
+const PIXELS_PER_STRIP = 100000;
+
+const asPng = async (image) =>
+  consuming(await image, (rendered) => saveAsBytes(rendered, { format: SaveFormat.PNG }));
+
+/**
+ * Tells from a small copy whether the picture `isTransparent`, and its `hdr`. The original cannot:
+ * screenshots often have an alpha channel that they do not use, and a phone may tone-map by itself.
+ */
+export async function probe(image) {
+  const width = Math.ceil(image.width / PROBE_BLOCK);
+  const height = Math.ceil(image.height / PROBE_BLOCK);
+  // Only exact halvings give every pixel the same weight, so the edges are rounded up first.
+  const even = await resize(image, { width: width * PROBE_BLOCK, height: height * PROBE_BLOCK });
+  const png = await consuming(even, () => asPng(resize(even, { width, height })));
+  return { isTransparent: hasTransparentPixels(png), hdr: (await describeSource(png, "png")).hdr };
+}
+
+/** The image on white and in SDR. */
+export async function flattened(image, { hdr, signal, onWork }) {
+  const { width, height } = image;
+  const flat = flattener({ width, height }, hdr);
+  const stripHeight = Math.ceil(PIXELS_PER_STRIP / width);
+  for (let originY = 0; originY < height; originY += stripHeight) {
+    signal.throwIfAborted();
+    const strip = { originX: 0, originY, width, height: Math.min(stripHeight, height - originY) };
+    flat.add(await asPng(crop(image, strip)));
+    onWork(strip.height / (height + stripHeight));
+  }
+
+  const uri = await writeToCache("scratch", `${newId()}.png`, flat.finish());
+  try {
+    return await decodeWithin(uri, longEdgeOf(image));
+  } finally {
+    deleteCachedCopy(uri);
+  }
+}

@@ -1,0 +1,26 @@
+import { MIN_QUALITY } from "./qualityScale.js";
+import { predictorFrom } from "./sizeModel.js";
+import { pixelsOf } from "./sizing.js";
+
+// The original overstates a photo's detail by less than this in four of five cases, and by less
+// than that nearly always.
+const USUAL_ERROR = 1.35;
+const WORST_ERROR = 2.5;
+// Up to here, a picture and its working copy hold under 100 MB, so the margin is as wide as that allows.
+const CHEAP_PIXELS = 12.5e6;
+
+/** To prove an answer, the search also has to see the next larger size fail. */
+export const stepAbove = (step) => Math.max(0, step - 1);
+
+/** The ladder step to decode at, going by one sample: large enough for the search, as a rule. */
+export function decodeStep({ ladder, limit, sample }) {
+  const predict = predictorFrom([sample], limit);
+  const stepNeeded = (error) => {
+    const answer = ladder.findIndex((size) => predict(size, MIN_QUALITY) / error <= limit);
+    return stepAbove(answer === -1 ? ladder.length - 1 : answer);
+  };
+  const cheap = ladder.findIndex((size) => pixelsOf(size) <= CHEAP_PIXELS);
+  return cheap <= stepNeeded(1)
+    ? Math.max(cheap, stepNeeded(WORST_ERROR))
+    : stepNeeded(USUAL_ERROR);
+}

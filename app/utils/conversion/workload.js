@@ -1,0 +1,36 @@
+import { Semaphore } from "async-mutex";
+
+const URGENT = 1;
+
+/** Shares out a codec's room, first come first served. */
+export function workloadFor({ photosAtOnce, pixelsAtOnce }) {
+  const places = new Semaphore(photosAtOnce);
+  const memory = new Semaphore(pixelsAtOnce);
+  const running = new Set();
+
+  async function inCompany(turn, work) {
+    running.add(turn);
+    if (running.size > 1) for (const each of running) each.hadCompany = true;
+    try {
+      return await work();
+    } finally {
+      running.delete(turn);
+    }
+  }
+
+  return {
+    /** Runs one photo's work. If it fails beside others, they may be why, so it runs again alone. */
+    async inTurn(work, signal) {
+      const turn = { hadCompany: false };
+      try {
+        return await places.runExclusive(() => inCompany(turn, work));
+      } catch (error) {
+        if (!turn.hadCompany || signal.aborted) throw error;
+        return places.runExclusive(work, photosAtOnce, URGENT);
+      }
+    },
+
+    /** Within a turn, runs the part that holds a picture. One that is too large for company waits. */
+    holding: (pixels, work) => memory.runExclusive(work, Math.min(pixels, pixelsAtOnce)),
+  };
+}
