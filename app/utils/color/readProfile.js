@@ -6,50 +6,17 @@ import {
   parametricCurve,
   STANDARD_SPACES,
 } from "./colorSpaces.js";
+import { accountsForEveryByte, CURVE_TAGS, PRIMARY_TAGS, readTagTable } from "./profileLayout.js";
 
-export const PROFILE_HEADER_BYTES = 128;
-export const TAG_ENTRY_BYTES = 12;
-export const PRIMARY_TAGS = ["rXYZ", "gXYZ", "bXYZ"];
-export const CURVE_TAGS = ["rTRC", "gTRC", "bTRC"];
-
-const TAG_TABLE_AT = PROFILE_HEADER_BYTES + 4;
-const RESERVED_HEADER_AT = 100;
-const MAX_TAGS = 256;
 const MAX_NAME_LENGTH = 100;
-
-function readTagTable(bytes) {
-  const view = viewOf(bytes);
-  const count = view.getUint32(PROFILE_HEADER_BYTES);
-  const tableEnd = TAG_TABLE_AT + count * TAG_ENTRY_BYTES;
-  if (count === 0 || count > MAX_TAGS || tableEnd > bytes.length) return null;
-
-  const entries = Array.from({ length: count }, (_, index) => {
-    const at = TAG_TABLE_AT + index * TAG_ENTRY_BYTES;
-    const start = view.getUint32(at + 4);
-    return { signature: textAt(bytes, at, 4), start, end: start + view.getUint32(at + 8) };
-  });
-  const areInside = entries.every(({ start, end }) => start >= tableEnd && end <= bytes.length);
-  return areInside ? { entries, tableEnd } : null;
-}
-
-function accountsForEveryByte(bytes, { entries, tableEnd }) {
-  const isBlank = (start, end) => bytes.subarray(start, end).every((byte) => byte === 0);
-  let covered = tableEnd;
-  for (const { start, end } of [...entries].sort((a, b) => a.start - b.start)) {
-    if (!isBlank(covered, start)) return false;
-    covered = Math.max(covered, end);
-  }
-  return (
-    viewOf(bytes).getUint32(0) === bytes.length &&
-    new Set(entries.map(({ signature }) => signature)).size === entries.length &&
-    isBlank(RESERVED_HEADER_AT, PROFILE_HEADER_BYTES) &&
-    isBlank(covered, bytes.length)
-  );
-}
+// No primary or curve comes near this. Text that stands in their place is far beyond it.
+const MAX_NUMBER = 16;
 
 function readFixedNumbers(tag, offset, count) {
   if (!(tag?.length >= offset + 4 * count)) return null;
-  return Array.from({ length: count }, (_, i) => viewOf(tag).getInt32(offset + 4 * i) / 0x10000);
+  const view = viewOf(tag);
+  const numbers = Array.from({ length: count }, (_, i) => view.getInt32(offset + 4 * i) / 0x10000);
+  return numbers.every((number) => Math.abs(number) < MAX_NUMBER) ? numbers : null;
 }
 
 function readCurve(tag) {
@@ -103,15 +70,14 @@ function readHdr(cicp, description) {
  * Reads an ICC profile, or returns null for bytes that are not one.
  *
  * `space` is null unless primaries and curves describe it as SDR RGB. `hdr` is null unless it is PQ
- * or HLG. `isTight` says that no byte lies outside the header and the tags.
+ * or HLG. `isTight` says that it has no room for bytes that are not part of it.
  */
 export function readProfile(bytes) {
-  if (bytes.length < TAG_TABLE_AT || !hasTextAt(bytes, 36, "acsp")) return null;
-  const table = readTagTable(bytes);
-  if (!table) return null;
+  const entries = hasTextAt(bytes, 36, "acsp") && readTagTable(bytes);
+  if (!entries) return null;
 
   const tags = new Map(
-    table.entries.map(({ signature, start, end }) => [signature, bytes.subarray(start, end)]),
+    entries.map(({ signature, start, end }) => [signature, bytes.subarray(start, end)]),
   );
   const description = readText(tags.get("desc")).split("\0")[0].trim();
   const hdr = readHdr(tags.get("cicp"), description);
@@ -119,11 +85,9 @@ export function readProfile(bytes) {
   const name = STANDARD_SPACES.includes(space) ? space.name : description;
   return {
     bytes,
-    tagNames: [...tags.keys()],
-    description,
     name: name.slice(0, MAX_NAME_LENGTH) || "Unnamed profile",
     space,
     hdr,
-    isTight: accountsForEveryByte(bytes, table),
+    isTight: accountsForEveryByte(bytes, entries),
   };
 }

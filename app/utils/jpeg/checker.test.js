@@ -19,7 +19,7 @@ import {
 } from "../../../testing/fileParts.js";
 import { jpegProperties } from "../../../testing/jpegProperties.js";
 import { CAMERA_EXIF, cameraJpeg, detailed, GPS_EXIF } from "../../../testing/pictures.js";
-import { vipsProfile } from "../../../testing/profiles.js";
+import { curveTags, vipsProfile, withTags } from "../../../testing/profiles.js";
 import { checkJpeg } from "./checker.js";
 import { PROBLEMS } from "./segmentRules.js";
 
@@ -79,6 +79,10 @@ describe("a clean file is checked", () => {
     [
       "a spare table beside a used one",
       () => withPayload(clean, 0xdb, (table) => join(table, [2], table.subarray(1))),
+    ],
+    [
+      "a profile tag whose length counts its padding",
+      () => withProfile(withTags(profile, { rTRC: join(curveTags(3, Math.sqrt).rTRC, [0, 0]) })),
     ],
     [
       "a profile in two chunks",
@@ -201,6 +205,18 @@ describe("one fault makes it not checked, and only its place is flagged", () => 
       "APP2",
       paddedProfile,
     ],
+    ...Object.entries({
+      wtpt: join("XYZ ", Buffer.alloc(16)),
+      chad: join("sf32", Buffer.alloc(40)),
+      tech: join("sig ", Buffer.alloc(8)),
+      rTRC: curveTags(4, Math.sqrt).rTRC,
+      gTRC: join("para", Buffer.alloc(8), [0, 2, 0, 0]),
+    }).map(([name, tag]) => [
+      `bytes after the numbers of the profile's ${name} tag`,
+      () => withProfile(withTags(profile, { [name]: join(tag, SECRET) })),
+      "APP2",
+      paddedProfile,
+    ]),
   ])("%s", (_, build, marker, problem) => {
     const { status, segments } = checkJpeg(build(), SIZE);
     expect(status).toBe("notChecked");
