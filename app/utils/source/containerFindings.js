@@ -5,7 +5,7 @@ import { findingsOf } from "../metadata/findings.js";
 import { readTags } from "../metadata/tags.js";
 import { xmpRecords } from "../metadata/xmp.js";
 import { pngChunks } from "../pixels/pngChunks.js";
-import { riffChunks } from "./containers.js";
+import { PNG_PICTURE_CHUNKS, riffChunks } from "./containers.js";
 import { boxesIn, dataOf } from "./heif.js";
 import { heifItems } from "./heifItems.js";
 import { pngTextRecords, TEXT_CHUNK_STARTS } from "./pngText.js";
@@ -39,45 +39,45 @@ const HEIF_BOXES = new Map([
 const recordsIn = (parts, readers) =>
   parts.flatMap(({ type, data }) => readers.get(type)?.(data) ?? []);
 
+// One walk serves the picture's reader too, as a PNG can have a million chunks.
 function png(bytes) {
-  const chunks = pngChunks(bytes, [...PNG_CHUNKS.keys(), ...TEXT_CHUNK_STARTS]);
-  return [...recordsIn(chunks, PNG_CHUNKS), ...pngTextRecords(chunks)];
-}
-
-function heif(bytes) {
-  const boxes = boxesIn(bytes);
-  const items = heifItems(bytes, dataOf(boxes, "meta"), [...HEIF_ITEMS.keys()]);
-  return [...recordsIn(items, HEIF_ITEMS), ...recordsIn(boxes, HEIF_BOXES)];
-}
-
-function gif(bytes) {
-  const at = indexOfText(bytes, "\x0bXMP DataXMP");
-  return at === -1 ? [] : xmpRecords(bytes.subarray(at, indexOfText(bytes, "\x01\xff\xfe", at)));
-}
-
-const RECORD_READERS = {
-  png,
-  webp: (bytes) => recordsIn(riffChunks(bytes), WEBP_CHUNKS),
-  heic: heif,
-  avif: heif,
-  gif,
-  bmp: () => [],
-};
-
-/** For every format but JPEG: the `findings`, and ExifReader's `tags` for the size of a WebP or GIF. */
-export function readContainerFindings(bytes, format) {
-  const hasSizeTags = format === "webp" || format === "gif";
+  const starts = [...PNG_PICTURE_CHUNKS, ...PNG_CHUNKS.keys(), ...TEXT_CHUNK_STARTS];
+  const chunks = pngChunks(bytes, starts);
   return {
-    tags: hasSizeTags ? readTags(bytes, { includeTags: { riff: true, gif: true } }) : {},
-    findings: findingsOf(orNone(() => RECORD_READERS[format](bytes))),
+    tags: { chunks },
+    records: [...recordsIn(chunks, PNG_CHUNKS), ...pngTextRecords(chunks)],
   };
 }
 
-// Whether a damaged container still holds a picture is for its own reader to say.
-function orNone(readRecords) {
+const webp = (bytes) => ({
+  tags: readTags(bytes, { includeTags: { riff: true } }),
+  records: recordsIn(riffChunks(bytes), WEBP_CHUNKS),
+});
+
+function heif(bytes) {
   try {
-    return readRecords();
+    const boxes = boxesIn(bytes);
+    const items = heifItems(bytes, dataOf(boxes, "meta"), [...HEIF_ITEMS.keys()]);
+    return { records: [...recordsIn(items, HEIF_ITEMS), ...recordsIn(boxes, HEIF_BOXES)] };
   } catch {
-    return [];
+    // Whether damaged boxes still hold a picture is for the picture's reader to say.
+    return {};
   }
+}
+
+function gif(bytes) {
+  const xmpAt = indexOfText(bytes, "\x0bXMP DataXMP");
+  const xmp = xmpAt !== -1 && bytes.subarray(xmpAt, indexOfText(bytes, "\x01\xff\xfe", xmpAt));
+  return {
+    tags: readTags(bytes, { includeTags: { gif: true } }),
+    records: xmp ? xmpRecords(xmp) : [],
+  };
+}
+
+const READERS = { png, webp, heic: heif, avif: heif, gif };
+
+/** For every format but JPEG: the `findings`, and the `tags` that its reader in containers.js needs. */
+export function readContainerFindings(bytes, format) {
+  const { tags = {}, records = [] } = READERS[format]?.(bytes) ?? {};
+  return { tags, findings: findingsOf(records) };
 }

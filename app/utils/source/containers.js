@@ -4,7 +4,7 @@
 
 import { hasTextAt, textAt, viewOf } from "../bytes.js";
 import { inflateUpTo } from "../inflate.js";
-import { pngChunks, readPngHeader } from "../pixels/pngChunks.js";
+import { readPngHeader } from "../pixels/pngChunks.js";
 import { MAX_METADATA_BYTES } from "../metadata/tags.js";
 import { readHeif } from "./heif.js";
 
@@ -17,8 +17,9 @@ function inflatePngProfile({ data }) {
   }
 }
 
-function png(bytes) {
-  const chunks = pngChunks(bytes, ["iCCP", "cICP", "tRNS", "IEND"]);
+export const PNG_PICTURE_CHUNKS = ["iCCP", "cICP", "tRNS", "IEND"];
+
+function png(bytes, { chunks }) {
   const find = (type) => chunks.find((chunk) => chunk.type === type);
   const cicp = find("cICP")?.data;
   const { width, height, hasAlpha } = readPngHeader(bytes);
