@@ -1,4 +1,4 @@
-import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
+import { launchImageLibraryAsync } from "expo-image-picker";
 import { Platform } from "react-native";
 import { cacheFolder, deleteIfPossible } from "./phone/cacheFolders";
 
@@ -14,19 +14,14 @@ const OPTIONS = {
   preferredAssetRepresentationMode: "current",
 };
 
-async function picksFrom(launch) {
+/** Resolves to `{ uri, name }` for each photo, and to none if the pick is cancelled. */
+export async function pickPhotos() {
   try {
-    const result = await launch();
-    return (result?.assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName }));
+    const { assets } = await launchImageLibraryAsync(OPTIONS);
+    return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName }));
   } catch (error) {
     // One photo that cannot be loaded rejects the pick after the others were copied.
     deleteIfPossible(cacheFolder("pickedPhotos"));
     throw error;
   }
 }
-
-/** Resolves to `{ uri, name }` for each photo, and to none if the pick is cancelled. */
-export const pickPhotos = () => picksFrom(() => launchImageLibraryAsync(OPTIONS));
-
-/** The photos of a pick during which Android destroyed the activity. It gives them once. */
-export const interruptedPick = () => picksFrom(getPendingResultAsync);

@@ -12,5 +12,3 @@ export async function pickPhotos() {
     return { uri, name: file.name };
   });
 }
-
-export const interruptedPick = async () => [];

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useCallback, useEffect } from "react";
-import { interruptedPick, pickPhotos } from "../device/photoPicker";
+import { pickPhotos } from "../device/photoPicker";
 import { onQuickAction } from "../device/quickAction";
 import { isRunning, useJobStore } from "../stores/jobStore";
 import { usePresetStore } from "../stores/presetStore";
@@ -12,36 +12,43 @@ const PICK_FAILED =
 
 const isJobRunning = () => isRunning(useJobStore.getState());
 
-/** Every way a job starts: the button, the quick action, and a pick that Android interrupted. */
+async function pickAndConvert() {
+  const presetStore = usePresetStore.getState();
+  const preset = presetInUse(presetStore);
+  const picks = preset && !isJobRunning() ? await pickPhotos() : [];
+  if (picks.length === 0) return;
+  useJobStore.getState().start(picks, preset);
+  presetStore.markUsed(preset.id);
+}
+
+/** Both ways a job starts: the button and the quick action. */
 export default function usePhotoPick() {
   const navigation = useNavigation();
   const quickActionAt = useRoute().params?.quickActionAt;
-  const { run, isBusy, notice } = useAction();
+  const { run, isBusy } = useAction();
+  const choosePhotos = useCallback(() => run(pickAndConvert, PICK_FAILED), [run]);
 
-  const convert = useCallback(
-    (getPicks) =>
-      run(async () => {
-        const preset = presetInUse(usePresetStore.getState());
-        const picks = preset && !isJobRunning() ? await getPicks() : [];
-        if (picks.length > 0) useJobStore.getState().start(picks, preset);
-        if (isJobRunning()) navigation.navigate("Processing");
-      }, PICK_FAILED),
-    [navigation, run],
-  );
-
+  // Follows the store, since Android can rebuild the screens while photos load or a job runs.
   useEffect(() => {
-    const listening = convert(interruptedPick).then(() =>
+    const showJob = () => navigation.navigate("Processing");
+    if (isJobRunning()) showJob();
+    return useJobStore.subscribe((now, before) => {
+      if (isRunning(now) && !isRunning(before)) showJob();
+    });
+  }, [navigation]);
+
+  useEffect(
+    () =>
       onQuickAction(() => {
         // By way of a route parameter, so that an editor with unsaved text can ask first.
         if (!isJobRunning()) navigation.popTo("Home", { quickActionAt: Date.now() });
       }),
-    );
-    return () => listening.then((stopListening) => stopListening());
-  }, [convert, navigation]);
+    [navigation],
+  );
 
   useEffect(() => {
-    if (quickActionAt) convert(pickPhotos);
-  }, [convert, quickActionAt]);
+    if (quickActionAt) choosePhotos();
+  }, [choosePhotos, quickActionAt]);
 
-  return { choosePhotos: () => convert(pickPhotos), isPreparing: isBusy, notice };
+  return { choosePhotos, isPreparing: isBusy };
 }

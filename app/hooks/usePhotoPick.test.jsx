@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+import { destroyActivity } from "../../testing/fakes/expoImagePicker";
 import * as quickActions from "../../testing/fakes/expoQuickActions";
-import { filesIn, phone } from "../../testing/fakes/phone";
+import { phone } from "../../testing/fakes/phone";
 import {
   button,
   convert,
@@ -13,8 +15,9 @@ import {
   type,
 } from "../../testing/phoneScreens";
 import { cameraJpeg } from "../../testing/pictures";
+import { BUILT_IN_PRESETS } from "../utils/presets/builtIns";
 
-const QUICK_ACTION = { id: "resize-photos", title: "Resize photos" };
+const QUICK_ACTION = { id: "resize-photos", title: "Resize photos", icon: "resize_photos" };
 const triggerQuickAction = () => act(async () => quickActions.trigger(QUICK_ACTION));
 const rememberEmail = () =>
   AsyncStorage.setItem(
@@ -57,14 +60,45 @@ test("a pick that rejects says so, and the last results stay", async () => {
   await tap(button("Choose photos"));
   expect(screen.getByText(/photos could not be loaded/)).toBeOnTheScreen();
   await tap(button("Last results"));
-  expect(screen.getByText("3 of 3 photos checked")).toBeOnTheScreen();
+  expect(screen.getByText(/^3 photos ready/)).toBeOnTheScreen();
 });
 
-test("a pick that Android interrupted is converted after the restart, with the last preset", async () => {
-  await rememberEmail();
-  phone.interruptedPick = photos;
-  await launch("3 of 3 photos checked");
-  expect(filesIn(phone.cache)).toEqual(["1", "2", "3"].map((base) => `outputs/${base}_Email.jpg`));
+test("a launch announces nothing", async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await launch();
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+test("the preset that a job used is the last used, without a tap on it", async () => {
+  await launch();
+  phone.photosToPick = photos;
+  await tap(button("Choose photos"));
+  await screen.findByTestId("results-screen");
+  expect(JSON.parse(await AsyncStorage.getItem("@photo-resizer/settings"))).toEqual({
+    lastPresetId: BUILT_IN_PRESETS[0].id,
+  });
+});
+
+test("photos can be chosen again after a pick that was lost with its activity", async () => {
+  await launch();
+  phone.photosToPick = new Promise(() => {});
+  await tap(button("Choose photos"));
+  screen.unmount();
+  destroyActivity();
+  await launch();
+  await convert("Email", photos);
+  expect(screen.getAllByTestId("result-row")).toHaveLength(3);
+});
+
+test("screens that are rebuilt while the picked photos load go on to their job", async () => {
+  let finishLoading;
+  phone.photosToPick = new Promise((resolve) => (finishLoading = resolve));
+  await launch();
+  await tap(button("Choose photos"));
+  screen.unmount();
+  await launch();
+  await act(async () => finishLoading(photos));
+  expect(await screen.findByTestId("results-screen")).toBeOnTheScreen();
 });
 
 test("screens that are rebuilt during a job return to it, and its files stay", async () => {
@@ -75,7 +109,7 @@ test("screens that are rebuilt during a job return to it, and its files stay", a
   screen.unmount();
   await launch("1 of 3");
   resume();
-  expect(await screen.findByText("3 of 3 photos checked")).toBeOnTheScreen();
+  expect(await screen.findByText(/^3 photos ready/)).toBeOnTheScreen();
 });
 
 describe("the quick action", () => {
@@ -84,9 +118,9 @@ describe("the quick action", () => {
     expect(quickActions.items).toEqual(phone.isAndroid ? [QUICK_ACTION] : []);
   });
 
-  test("from cold opens the picker with the last preset, once", async () => {
+  test("from before there are screens opens the picker with the last preset, once", async () => {
     await rememberEmail();
-    quickActions.launchWith(QUICK_ACTION);
+    quickActions.trigger(QUICK_ACTION);
     phone.photosToPick = photos;
     await launch("Email (≤300 KB, 1280 px)");
     await relaunch();
@@ -111,7 +145,7 @@ describe("the quick action", () => {
     await tap(button("Choose photos"));
     await triggerQuickAction();
     resume();
-    await screen.findByText("3 of 3 photos checked");
+    await screen.findByText(/^3 photos ready/);
     expect(phone.pickerLaunches).toHaveLength(1);
   });
 

@@ -4,6 +4,9 @@ import path from "node:path";
 import { pathToFileURL } from "node:url";
 import { newCacheFile, phone } from "./phone.js";
 
+const KOTLIN_MODULE =
+  "node_modules/expo-image-picker/android/src/main/java/expo/modules/imagepicker/ImagePickerModule.kt";
+
 const GPS_POINTER = 0x8825;
 const RATIONAL = 5;
 const EXIF_START = /II\*\0\x08\0\0\0|MM\0\*\0\0\0\x08/;
@@ -37,12 +40,18 @@ function copyIntoCache(photo) {
 const resultOf = (photos) => ({ canceled: !photos, assets: photos && photos.map(copyIntoCache) });
 
 export async function launchImageLibraryAsync(options) {
+  if (phone.isAndroid && phone.isPickerOpen) return resultOf(null);
   phone.pickerLaunches.push(options);
-  return resultOf(await phone.photosToPick);
+  phone.isPickerOpen = true;
+  try {
+    return resultOf(await phone.photosToPick);
+  } finally {
+    phone.isPickerOpen = false;
+  }
 }
 
-export async function getPendingResultAsync() {
-  const photos = phone.interruptedPick;
-  phone.interruptedPick = null;
-  return photos && resultOf(photos);
+/** For tests: Android destroys the activity. Only the patched module forgets its open pick. */
+export function destroyActivity() {
+  const kotlin = fs.readFileSync(KOTLIN_MODULE, "utf8");
+  if (/OnActivityDestroys {\s*isPickerOpen = false/.test(kotlin)) phone.isPickerOpen = false;
 }

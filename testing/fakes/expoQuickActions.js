@@ -12,12 +12,12 @@ export function addListener(listener) {
   return { remove: () => listeners.delete(listener) };
 }
 
-/** For tests: the action that a cold start brings, which the real package never clears. */
+/** For tests, before the app's code loads: the action that a cold start brings. It never clears. */
 export function launchWith(action) {
   initial = action;
 }
 
-/** For tests: the action while the app runs. */
+/** For tests: the action while the process lives, whether or not it has screens. */
 export function trigger(action) {
   listeners.forEach((listener) => listener(action));
 }

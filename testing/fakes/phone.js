@@ -21,17 +21,20 @@ export function resetPhone(platform) {
 
     // What the user does next: a list of { name, bytes }, null to cancel, or an Error.
     photosToPick: null,
-    interruptedPick: null,
     documentToPick: null,
     picksFolder: true,
+    // Android: whether the picked folder is on the device, or belongs to an app such as a cloud's.
+    isFolderLocal: true,
 
     canShare: true,
     hasMultiShare: true,
+    sheetsReportBack: true,
     writesUntilFull: Infinity,
-    isOutOfMemory: false,
     maxImagePixels: Infinity,
     onSave: null,
 
+    isPickerOpen: false,
+    isSheetOpen: false,
     pickerLaunches: [],
     sheets: [],
     decodes: [],
