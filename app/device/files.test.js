@@ -64,6 +64,14 @@ test("a source outside the app's cache is never deleted", async () => {
   expect(fs.readFileSync(original).equals(bytes)).toBe(true);
 });
 
+test("a source of 200 MB is read whole, though Android's Java heap cannot hold it", async () => {
+  const file = newCacheFile("ImagePicker", "large.jpeg");
+  const source = Buffer.alloc(200 * 1024 * 1024 - 3, "an odd run");
+  fs.writeFileSync(file, source);
+  expect(source.equals(await files.readSource(pathToFileURL(file).href))).toBe(true);
+  expect(phone.handles.size).toBe(0);
+});
+
 test("the purge clears the outputs and the modules' leftovers, and nothing else", async () => {
   for (const folder of [
     "outputs",

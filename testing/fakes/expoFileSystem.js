@@ -5,6 +5,13 @@ import { diskFullError, phone, writeToDisk } from "./phone.js";
 
 export const FileMode = { ReadOnly: "r" };
 
+// Of an Android app's Java heap, what is free for one read.
+const JAVA_HEAP_BYTES = 190 * 1024 * 1024;
+
+function allocateInJava(length) {
+  if (phone.isAndroid && length > JAVA_HEAP_BYTES) throw new Error("java.lang.OutOfMemoryError");
+}
+
 class Entry {
   constructor(base, ...names) {
     // As the real join: "/" and ".." are honored, and brackets and braces are left unescaped.
@@ -33,6 +40,8 @@ export class File extends Entry {
   }
 
   async bytes() {
+    // The stream's buffer, and the array that is cut from it.
+    allocateInJava(2 * this.size);
     return new Uint8Array(await fs.promises.readFile(this.path));
   }
 
@@ -47,6 +56,7 @@ export class File extends Entry {
     const descriptor = fs.openSync(this.path, mode);
     const handle = {
       async readBytes(length) {
+        allocateInJava(length);
         const bytes = new Uint8Array(length);
         return bytes.slice(0, fs.readSync(descriptor, bytes));
       },
