@@ -1,15 +1,16 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
-import { isAvailableAsync, shareAsync } from "expo-sharing";
+import { isAvailableAsync } from "expo-sharing";
 import { Failure } from "../utils/failures";
 import { deleteCachedCopy, writeToCache } from "./phone/cacheFolders";
+import { shareOneFile } from "./sharing";
 
 export async function exportBackupFile(name, text) {
   if (!(await isAvailableAsync())) {
     throw new Failure("Sharing is not available on this device, so the backup cannot be exported.");
   }
   const uri = await writeToCache("scratch", name, new TextEncoder().encode(text));
-  await shareAsync(uri, { mimeType: "application/json", UTI: "public.json" });
+  await shareOneFile(uri, "application/json");
 }
 
 /** Lets the user pick a file and hands it to `read` as `{ size, bytes() }`. Null if cancelled. */

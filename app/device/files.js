@@ -1,10 +1,11 @@
 import { File, FileMode } from "expo-file-system";
-import { nameClaimer } from "../utils/conversion/freeName";
+import { freeName } from "../utils/conversion/freeName";
 import { fingerprint } from "./fingerprint";
 import {
   cacheFolder,
   deleteCachedCopy,
   purgeCacheFolders,
+  uriIn,
   writeToCache,
 } from "./phone/cacheFolders";
 
@@ -37,14 +38,11 @@ export const files = {
   /** Never replaces a file, so the `name` that comes back with the `path` may carry a counter. */
   async writeOutput(wantedName, bytes) {
     const folder = cacheFolder("outputs");
-    const name = nameClaimer(folder.exists ? folder.list().map(({ name }) => name) : [])(
-      wantedName,
-    );
+    const name = freeName(wantedName, (other) => new File(uriIn(folder, other)).exists);
     return { name, path: await writeToCache("outputs", name, bytes) };
   },
   fingerprint,
   readOutput: (path) => readBytes(path),
-  hasOutput: async (path) => new File(path).exists,
 
   purge: async () => purgeCacheFolders(),
 };

@@ -79,6 +79,7 @@ test("the purge clears the outputs and the modules' leftovers, and nothing else"
     "ImagePicker",
     "ImageManipulator",
     "DocumentPicker",
+    "expo-sharing-tmp",
     "other",
   ]) {
     fs.writeFileSync(newCacheFile(folder, "left.jpg"), bytes);

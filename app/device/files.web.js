@@ -1,12 +1,9 @@
-import { nameClaimer } from "../utils/conversion/freeName";
 import { fingerprint } from "./fingerprint";
+import { claimName, lockIfFree } from "./web/outputLocks";
 import { pickedFiles } from "./web/pickedFiles";
 
-const OUTPUTS = "outputs";
-
-const storageRoot = () => navigator.storage.getDirectory();
 const outputsFolder = async () =>
-  (await storageRoot()).getDirectoryHandle(OUTPUTS, { create: true });
+  (await navigator.storage.getDirectory()).getDirectoryHandle("outputs", { create: true });
 const readBlob = async (blob) => new Uint8Array(await blob.arrayBuffer());
 
 /** An output's path is its name in the folder. */
@@ -22,27 +19,30 @@ export const files = {
   discardSource: (uri) => pickedFiles.delete(uri),
 
   async writeOutput(wantedName, bytes) {
-    const folder = await outputsFolder();
-    const name = nameClaimer(await Array.fromAsync(folder.keys()))(wantedName);
-    const handle = await folder.getFileHandle(name, { create: true });
+    const [folder, { name, release }] = await Promise.all([outputsFolder(), claimName(wantedName)]);
     let stream;
     try {
-      stream = await handle.createWritable();
+      stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
       await stream.write(bytes);
       await stream.close();
     } catch (error) {
       await stream?.abort().catch(() => {});
-      await folder.removeEntry(name);
+      await folder.removeEntry(name).catch(() => {});
+      release();
       throw error;
     }
     return { name, path: name };
   },
   fingerprint,
   readOutput: async (path) => readBlob(await outputFile(path)),
-  hasOutput: (path) => outputFile(path).then(Boolean, () => false),
 
+  /** Leaves the files of the other tabs that are open. */
   async purge() {
-    // There is no folder on the first launch.
-    await (await storageRoot()).removeEntry(OUTPUTS, { recursive: true }).catch(() => {});
+    const folder = await outputsFolder();
+    const removeIfUnheld = async (name) => {
+      const unlock = await lockIfFree(name);
+      if (unlock) await folder.removeEntry(name, { recursive: true }).finally(unlock);
+    };
+    await Promise.allSettled((await Array.fromAsync(folder.keys())).map(removeIfUnheld));
   },
 };

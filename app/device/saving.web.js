@@ -1,4 +1,4 @@
-import { outputFile } from "./files";
 import { download } from "./web/download";
 
-export const chooseSaveTarget = async () => async (path) => download(await outputFile(path));
+export const chooseSaveTarget = async () => (name, bytes) =>
+  download(new File([bytes], name, { type: "image/jpeg" }));

@@ -1,9 +1,13 @@
-import { outputFile } from "./files";
+import { untilSheetIsUp } from "./untilSheetIsUp";
 
-export async function shareOutputs(paths) {
-  const files = await Promise.all(paths.map(outputFile));
+export const filesPerSheet = () => Infinity;
+
+export const shareable = (item, bytes) =>
+  new File([bytes], item.outputName, { type: "image/jpeg" });
+
+export async function shareOutputs(files) {
   if (!navigator.canShare?.({ files })) return false;
-  await navigator.share({ files }).catch((error) => {
+  await untilSheetIsUp(navigator.share({ files })).catch((error) => {
     // Closing the sheet is not a failure.
     if (error.name !== "AbortError") throw error;
   });

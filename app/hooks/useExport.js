@@ -1,52 +1,88 @@
+import { useState } from "react";
 import { files } from "../device/files";
 import { chooseSaveTarget } from "../device/saving";
-import { shareOutputs } from "../device/sharing";
+import { filesPerSheet, shareable, shareOutputs } from "../device/sharing";
 import { jobWithId, useJobStore } from "../stores/jobStore";
 import { Failure, failingAs, reasonFor, REASONS } from "../utils/failures";
 import { countOf } from "../utils/units";
 import useAction from "./useAction";
 
-async function selectedPaths(jobId) {
-  const store = useJobStore.getState();
-  const selected = jobWithId(jobId)(store).items.filter((item) => item.selected);
-  const exists = await Promise.all(selected.map((item) => files.hasOutput(item.outputPath)));
-  const missing = selected.filter((_, index) => !exists[index]).map(({ id }) => id);
-  if (missing.length > 0) {
-    store.failItems(jobId, missing, REASONS.outputGone);
-    throw new Failure(
-      `The system removed ${countOf(missing.length, "finished file")} to free space, so nothing was sent. ` +
-        "Convert again, or go on with the rest.",
-    );
-  }
-  return selected.map((item) => item.outputPath);
+const NOT_OPENED = "The share sheet could not be opened. You can still save the files.";
+const OUTPUT_CHANGED = "The stored file is not the one that was checked. Convert the photo again";
+
+const lostText = (count) => `${countOf(count, "finished file")} had been removed or changed`;
+
+/** The item's stored bytes, if they are the ones that were checked. Otherwise its row fails. */
+async function checkedBytes(jobId, item) {
+  const bytes = await files.readOutput(item.outputPath).catch(() => null);
+  if (bytes && (await files.fingerprint(bytes)) === item.outputFingerprint) return bytes;
+  useJobStore.getState().failItems(jobId, [item.id], bytes ? OUTPUT_CHANGED : REASONS.outputGone);
+  return null;
 }
 
-async function share(jobId) {
-  if (!(await shareOutputs(await selectedPaths(jobId)))) {
+async function share(jobId, items) {
+  const outgoing = [];
+  for (const item of items) {
+    const bytes = await checkedBytes(jobId, item);
+    if (bytes) outgoing.push(shareable(item, bytes));
+  }
+  if (outgoing.length < items.length) {
+    const lost = lostText(items.length - outgoing.length);
+    throw new Failure(`Nothing was shared: ${lost}. Convert again, or go on with the rest.`);
+  }
+  if (!(await shareOutputs(outgoing))) {
     throw new Failure("Sharing is not available on this device. You can still save the files.");
   }
 }
 
-async function save(jobId) {
-  const paths = await selectedPaths(jobId);
+async function save(jobId, items) {
   const saveOne = await failingAs("That folder cannot be used. Choose another.", chooseSaveTarget);
   if (!saveOne) return null;
-  for (const [saved, path] of paths.entries()) {
-    await saveOne(path).catch((error) => {
-      const reason = reasonFor(error, REASONS.notWritten);
-      throw new Failure(`Saved ${saved} of ${countOf(paths.length, "file")}. ${reason}.`);
+
+  let saved = 0;
+  const fallingShort = (reason) =>
+    new Failure(`Saved ${saved} of ${countOf(items.length, "file")}. ${reason}.`);
+  for (const item of items) {
+    const bytes = await checkedBytes(jobId, item);
+    if (!bytes) continue;
+    await saveOne(item.outputName, bytes).catch((error) => {
+      throw fallingShort(reasonFor(error, REASONS.notWritten));
     });
+    saved += 1;
   }
-  return `Saved ${countOf(paths.length, "file")}.`;
+  if (saved < items.length) throw fallingShort(lostText(items.length - saved));
+  return `Saved ${countOf(saved, "file")}.`;
 }
 
-/** Gets the selected files out of the app. */
+/**
+ * Gets the selected files out of the app. Where a sheet takes only one, `nextSheet` holds the props
+ * of a NextSheet while others wait.
+ */
 export default function useExport(jobId) {
   const { run, isBusy, notice } = useAction();
+  const job = useJobStore(jobWithId(jobId));
+  const selected = job.items.filter((item) => item.selected);
+  // The files that wait belong to one selection, and are forgotten with it.
+  const [queue, setQueue] = useState(null);
+  const waiting = queue?.job === job ? queue.items : [];
+
+  const shareFrom = (items) =>
+    run(async () => {
+      await share(jobId, items.slice(0, filesPerSheet()));
+      setQueue({ job, items: items.slice(filesPerSheet()) });
+    }, NOT_OPENED);
+
+  const nextSheet = {
+    count: waiting.length,
+    disabled: isBusy,
+    onShare: () => shareFrom(waiting),
+    onStop: () => setQueue(null),
+  };
+
   return {
-    shareSelected: () =>
-      run(() => share(jobId), "The share sheet could not be opened. You can still save the files."),
-    saveSelected: () => run(() => save(jobId), REASONS.notWritten),
+    shareSelected: () => shareFrom(selected),
+    saveSelected: () => run(() => save(jobId, selected), REASONS.notWritten),
+    nextSheet: waiting.length > 0 ? nextSheet : null,
     isBusy,
     notice,
   };

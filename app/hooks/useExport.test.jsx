@@ -13,6 +13,11 @@ async function use(name) {
   await waitFor(() => expect(button(name)).toBeEnabled());
 }
 
+async function convertAgain(photos) {
+  await tap(button("Back"));
+  await convert("Email", photos);
+}
+
 beforeEach(async () => {
   const bytes = await cameraJpeg();
   await launch();
@@ -35,15 +40,45 @@ test("only what is selected is shared", async () => {
   expect(button("Share selected")).toBeDisabled();
   await tap(button("Select all"));
   expect(screen.getByRole("checkbox", { name: "Select clip.mp4" })).not.toBeChecked();
-  await tap(screen.getByRole("checkbox", { name: "Select a.jpg" }));
+  await tap(screen.getAllByRole("checkbox")[0]);
   await use("Share selected");
   expect(sheetNames()).toEqual([[NAMES[1]]]);
 });
 
-test("in Expo Go the files go one sheet after another", async () => {
-  phone.hasMultiShare = false;
+test("one file is shared under its own name, and no copy is staged", async () => {
+  await tap(screen.getAllByRole("checkbox")[1]);
   await use("Share selected");
-  expect(sheetNames()).toEqual(NAMES.map((name) => [name]));
+  expect(sheetNames()).toEqual([[NAMES[0]]]);
+  expect(filesIn(phone.cache)).toEqual(NAMES.map((name) => `outputs/${name}`));
+});
+
+test("a sheet that never reports back leaves sharing and saving usable", async () => {
+  phone.sheetsReportBack = false;
+  await use("Share selected");
+  expect(sheetNames()).toEqual([NAMES]);
+  await use("Save to Files");
+  expect(screen.getByText("Saved 2 files.")).toBeOnTheScreen();
+});
+
+describe("in Expo Go", () => {
+  beforeEach(async () => {
+    phone.hasMultiShare = false;
+    await use("Share selected");
+  });
+
+  test("each further sheet waits for a tap", async () => {
+    expect(sheetNames()).toEqual([[NAMES[0]]]);
+    expect(screen.getByText(/1 file to go/)).toBeOnTheScreen();
+    await tap(button("Share next"));
+    await waitFor(() => expect(screen.queryByText("Share next")).not.toBeOnTheScreen());
+    expect(sheetNames()).toEqual(NAMES.map((name) => [name]));
+  });
+
+  test.each(["Stop sharing", "Select none"])("%s ends the sheets", async (name) => {
+    await tap(button(name));
+    expect(screen.queryByText("Share next")).toBeNull();
+    expect(phone.sheets).toHaveLength(1);
+  });
 });
 
 test("without sharing the app says so, and saving still works and replaces nothing", async () => {
@@ -60,6 +95,36 @@ test("without sharing the app says so, and saving still works and replaces nothi
   );
 });
 
+test("saving again and again counts on, past where Android's own counter gives up", async () => {
+  fs.writeFileSync(path.join(phone.documents, NAMES[0]), "mine");
+  for (let counter = 1; counter <= 40; counter += 1) {
+    fs.writeFileSync(path.join(phone.documents, `a_Email (${counter}).jpg`), "mine");
+  }
+  await convertAgain([{ name: "a.jpg", bytes: await cameraJpeg() }]);
+  const before = filesIn(phone.documents);
+  await use("Save to Files");
+  expect(filesIn(phone.documents)).toEqual([...before, "a_Email (41).jpg"].sort());
+});
+
+test("saving replaces no folder that has the file's name, in a cloud's folder either", async () => {
+  phone.isFolderLocal = false;
+  fs.mkdirSync(path.join(phone.documents, NAMES[0]));
+  fs.writeFileSync(path.join(phone.documents, NAMES[0], "inside"), "mine");
+  await use("Save to Files");
+  expect(filesIn(phone.documents)).toEqual([
+    phone.isAndroid ? "a_Email (1).jpg" : "a_Email (2).jpg",
+    `${NAMES[0]}/inside`,
+    NAMES[1],
+  ]);
+});
+
+test("a notice goes when the selection changes", async () => {
+  await use("Save to Files");
+  expect(screen.getByText("Saved 2 files.")).toBeOnTheScreen();
+  await tap(screen.getAllByRole("checkbox")[0]);
+  expect(screen.queryByText("Saved 2 files.")).toBeNull();
+});
+
 test("a cancelled folder choice saves nothing and is no error", async () => {
   phone.picksFolder = false;
   await use("Save to Files");
@@ -74,11 +139,29 @@ test("a disk that fills while saving leaves no partial file", async () => {
   expect(filesIn(phone.documents)).toEqual([NAMES[0]]);
 });
 
-test("a file that is gone is named before anything is shared", async () => {
-  fs.rmSync(path.join(phone.cache, "outputs", NAMES[0]));
-  await use("Share selected");
-  expect(phone.sheets).toEqual([]);
-  expect(screen.getAllByTestId("result-row")[0]).toHaveTextContent(/removed the finished file/);
-  await use("Share selected");
-  expect(sheetNames()).toEqual([[NAMES[1]]]);
+describe.each([
+  ["gone", (file) => fs.rmSync(file), /removed the finished file/],
+  [
+    "changed at the same length",
+    (file) => fs.writeFileSync(file, fs.readFileSync(file).fill(7, 700, 701)),
+    /not the one that was checked/,
+  ],
+])("a file that is %s", (_, spoil, reason) => {
+  beforeEach(() => spoil(path.join(phone.cache, "outputs", NAMES[0])));
+
+  test("fails its row before anything is shared", async () => {
+    await use("Share selected");
+    expect(phone.sheets).toEqual([]);
+    expect(screen.getByText(/Nothing was shared: 1 finished file/)).toBeOnTheScreen();
+    expect(screen.getAllByTestId("result-row")[0]).toHaveTextContent(reason);
+    await use("Share selected");
+    expect(sheetNames()).toEqual([[NAMES[1]]]);
+  });
+
+  test("fails its row, and only the others are saved", async () => {
+    await use("Save to Files");
+    expect(filesIn(phone.documents)).toEqual([NAMES[1]]);
+    expect(screen.getByText(/Saved 1 of 2 files. 1 finished file had/)).toBeOnTheScreen();
+    expect(screen.getAllByTestId("result-row")[0]).toHaveTextContent(reason);
+  });
 });

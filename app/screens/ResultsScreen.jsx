@@ -5,6 +5,7 @@ import Button from "../components/Button";
 import ButtonRow from "../components/ButtonRow";
 import CheckReport from "../components/CheckReport";
 import EmptyState from "../components/EmptyState";
+import NextSheet from "../components/NextSheet";
 import Notice from "../components/Notice";
 import ResultList from "../components/ResultList";
 import Screen from "../components/Screen";
@@ -19,7 +20,7 @@ export default function ResultsScreen({ navigation, route }) {
   const isWide = useIsWide();
   const { jobId } = route.params;
   const { job, item: openItem, open } = useOpenPhoto(jobId);
-  const { shareSelected, saveSelected, isBusy, notice } = useExport(jobId);
+  const { shareSelected, saveSelected, nextSheet, isBusy, notice } = useExport(jobId);
   const besideItem = isWide && openItem && isDone(openItem) ? openItem : null;
   const canExport = !isBusy && job.items.some((item) => item.selected);
 
@@ -43,6 +44,7 @@ export default function ResultsScreen({ navigation, route }) {
   const footer = (
     <>
       <Notice {...notice} />
+      {nextSheet && <NextSheet {...nextSheet} />}
       <ButtonRow>
         <Button label="Save to Files" disabled={!canExport} onPress={saveSelected} />
         <Button

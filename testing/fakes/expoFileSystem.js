@@ -12,17 +12,35 @@ function allocateInJava(length) {
   if (phone.isAndroid && length > JAVA_HEAP_BYTES) throw new Error("java.lang.OutOfMemoryError");
 }
 
+// Android hands out a picked folder and its files as documents of a provider. The device's own
+// provider has paths for ids; any other has ids that tell nothing.
+const treeUri = () =>
+  phone.isFolderLocal
+    ? "content://com.android.externalstorage.documents/tree/primary%3ADocuments"
+    : "content://com.example.cloud/tree/7";
+const idPrefix = () => (phone.isFolderLocal ? "primary:Documents/" : "");
+const idEncoding = () => (phone.isFolderLocal ? "utf8" : "hex");
+const documentUri = (name) =>
+  `${treeUri()}/document/${encodeURIComponent(idPrefix() + Buffer.from(name).toString(idEncoding()))}`;
+
+function pathOf(uri) {
+  if (uri.startsWith("file:")) return fileURLToPath(uri);
+  if (uri === treeUri()) return phone.documents;
+  const name = fs.readdirSync(phone.documents).find((child) => documentUri(child) === uri);
+  return name ? path.join(phone.documents, name) : "";
+}
+
 class Entry {
   constructor(base, ...names) {
     // As the real join: "/" and ".." are honored, and brackets and braces are left unescaped.
     const escaped = names.map((name) => name.replace(/[%\\ ?#]/g, encodeURIComponent));
     this.uri = new URL([(base.uri ?? base).replace(/\/$/, ""), ...escaped].join("/")).href;
     if (phone.isAndroid && /[[\]{}|^]/.test(this.uri)) throw new Error("Illegal character in path");
-    this.path = fileURLToPath(this.uri);
+    this.path = pathOf(this.uri);
   }
 
   get name() {
-    return path.basename(this.path);
+    return path.basename(decodeURIComponent(this.uri));
   }
 
   get exists() {
@@ -35,6 +53,10 @@ class Entry {
 }
 
 export class File extends Entry {
+  get exists() {
+    return super.exists && fs.statSync(this.path).isFile();
+  }
+
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
@@ -72,7 +94,8 @@ export class File extends Entry {
 
 export class Directory extends Entry {
   static async pickDirectoryAsync() {
-    if (phone.picksFolder) return new Directory(pathToFileURL(phone.documents).href);
+    const uri = phone.isAndroid ? treeUri() : pathToFileURL(phone.documents).href;
+    if (phone.picksFolder) return new Directory(uri);
     throw new Error(
       phone.isAndroid
         ? "The file picker was cancelled by the user"
@@ -89,13 +112,22 @@ export class Directory extends Entry {
     fs.mkdirSync(this.path, { recursive: idempotent });
   }
 
-  list() {
-    return fs.readdirSync(this.path).map((name) => new File(this.uri + encodeURIComponent(name)));
-  }
-
   createFile(name) {
+    if (phone.isAndroid) {
+      // The provider never replaces a file: it adds a counter of its own, after any other.
+      let free = name;
+      for (let counter = 1; fs.existsSync(path.join(this.path, free)); counter += 1) {
+        if (counter > 32) throw new Error("file could not be created");
+        free = name.replace(/\.\w+$/, ` (${counter})$&`);
+      }
+      fs.writeFileSync(path.join(this.path, free), "");
+      return new File(documentUri(free));
+    }
     const file = new File(this.uri + encodeURIComponent(name));
-    fs.writeFileSync(file.path, "", { flag: "wx" });
+    if (file.exists) throw new Error("File already exists");
+    // iOS removes whatever else has the name, a whole folder too.
+    fs.rmSync(file.path, { recursive: true, force: true });
+    fs.writeFileSync(file.path, "");
     return file;
   }
 }
@@ -104,4 +136,5 @@ export const Paths = {
   get cache() {
     return new Directory(pathToFileURL(phone.cache).href);
   },
+  info: (uri) => ({ exists: fs.existsSync(fileURLToPath(uri)) }),
 };

@@ -1,5 +1,4 @@
 import * as fc from "fast-check";
-import { nameClaimer } from "./freeName.js";
 import { outputName } from "./outputName.js";
 
 test.each([
@@ -54,13 +53,4 @@ test("any name and preset give one valid file name, with room for a copy number"
     expect(name.isWellFormed()).toBe(true);
   });
   fc.assert(property, { seed: 8, numRuns: 200 });
-});
-
-test("a taken name gets a number, whatever its case or Unicode form", () => {
-  const claim = nameClaimer(["CAFE\u0301.jpg"]);
-  expect(["café.jpg", "café.jpg", "tea.jpg"].map(claim)).toEqual([
-    "café (2).jpg",
-    "café (3).jpg",
-    "tea.jpg",
-  ]);
 });
