@@ -1,6 +1,6 @@
-import { File } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import { deleteCachedCopy } from "./cacheFolders";
+import { readBytes } from "./readBytes";
 
 // Every function that returns an image returns a new handle, which the caller releases.
 
@@ -43,7 +43,7 @@ export const crop = (image, rectangle) =>
 export async function saveAsBytes(image, options) {
   const { uri } = await image.saveAsync(options);
   try {
-    return await new File(uri).bytes();
+    return await readBytes(uri);
   } finally {
     deleteCachedCopy(uri);
   }
