@@ -34,7 +34,7 @@ async function finished(decoded, source, options) {
 export const imageCodec = {
   // The system kills an app that holds too much, and JavaScript has one thread for the pixel pass.
   photosAtOnce: 1,
-  pixelsAtOnce: 50e6,
+  megapixelsAtOnce: 50,
 
   async open(source, maxEdge, options) {
     const decoded = await decodeOriginal(source, maxEdge);

@@ -9,14 +9,14 @@ const heifWasmUrl = () =>
     .href;
 
 // A picture takes up to 12 bytes a pixel while it is worked on, so this is a quarter of the memory.
-const PIXELS_PER_GIGABYTE = 20e6;
+const MEGAPIXELS_PER_GIGABYTE = 20;
 
 warmUp();
 
 /** The browser's ImageCodec. */
 export const imageCodec = {
   photosAtOnce: WORKER_COUNT,
-  pixelsAtOnce: (navigator.deviceMemory ?? 4) * PIXELS_PER_GIGABYTE,
+  megapixelsAtOnce: (navigator.deviceMemory ?? 4) * MEGAPIXELS_PER_GIGABYTE,
 
   async open({ profile, ...source }, maxEdge, { signal }) {
     // Pixels in a standard space keep their values, and the browser converts all others to sRGB.

@@ -41,7 +41,7 @@ export function fixedCodec({
 } = {}) {
   const codec = {
     photosAtOnce,
-    pixelsAtOnce: 50e6,
+    megapixelsAtOnce: 50,
     opened: [],
     heldPixels: 0,
     peakPixels: 0,

@@ -3,9 +3,10 @@ import { Semaphore } from "async-mutex";
 const URGENT = 1;
 
 /** Shares out a codec's room, first come first served. */
-export function workloadFor({ photosAtOnce, pixelsAtOnce }) {
+export function workloadFor({ photosAtOnce, megapixelsAtOnce }) {
   const places = new Semaphore(photosAtOnce);
-  const memory = new Semaphore(pixelsAtOnce);
+  // In megapixels, since every release loops once for each unit that is free.
+  const memory = new Semaphore(megapixelsAtOnce);
   const running = new Set();
 
   async function inCompany(turn, work) {
@@ -31,6 +32,7 @@ export function workloadFor({ photosAtOnce, pixelsAtOnce }) {
     },
 
     /** Within a turn, runs the part that holds a picture. One that is too large for company waits. */
-    holding: (pixels, work) => memory.runExclusive(work, Math.min(pixels, pixelsAtOnce)),
+    holding: (pixels, work) =>
+      memory.runExclusive(work, Math.min(Math.ceil(pixels / 1e6), megapixelsAtOnce)),
   };
 }
