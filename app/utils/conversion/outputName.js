@@ -1,26 +1,15 @@
+import { findStamps } from "./timeStamps.js";
+
 // File systems allow 255 bytes; the rest is for ".jpg" and a collision's " (2)".
 const MAX_STEM_BYTES = 240;
 
 const EXTENSION = /\.[a-z][a-z0-9]{1,4}$/i;
 const FORBIDDEN = /[/\\:*?"<>|\p{Cc}\p{Cs}]/gu;
 
-const YEAR = "(?:19|20)\\d\\d";
-const MONTH = "(?:0[1-9]|1[0-2])";
-const DAY = "(?:0[1-9]|[12]\\d|3[01])";
-const HOUR = "(?:[01]\\d|2[0-3])";
-const SIXTY = "[0-5]\\d";
-const DATE = `(?:${YEAR}[-_.]?${MONTH}[-_.]?${DAY}|\\d\\d?[-.]\\d\\d?[-.](?:${YEAR}|\\d\\d(?= )))`;
-// A separator, or a short word as in "at", "um", "às", "a las", "kl." and "오후".
-const LINK = "(?:[-_T.]?|,? (?:[^\\s\\d]{1,5} ){0,2})";
-// Without seconds, only a point or colon marks a time: "20260331_0042" is a date and a counter.
-const TIME =
-  `(?:${HOUR}${SIXTY}${SIXTY}(?:[-_.]?\\d{3}|\\d{1,6})?` +
-  `|(?:${HOUR}|\\d)[-_.:h]${SIXTY}[-_.:m]${SIXTY}s?(?:[-_.]\\d{3})?` +
-  `|(?:${HOUR}|\\d)[.:h]${SIXTY})`;
-const TIMESTAMP = new RegExp(
-  `[-_ ]*(?<!\\d)${DATE}${LINK}${TIME}(?!\\d)(?:(?:Z|\\s?[AaPp]\\.?[Mm]\\.?)(?![A-Za-z]))?`,
-  "g",
-);
+const NO_NAME = "photo";
+const SEPARATORS = "[\\s\\p{Cf}\\p{Pd}_,.]*";
+const LEADING_SEPARATORS = new RegExp(`^${SEPARATORS}`, "u");
+const TRAILING_SEPARATORS = new RegExp(`${SEPARATORS}$`, "u");
 
 const utf8Length = (text) => new TextEncoder().encode(text).length;
 
@@ -31,15 +20,24 @@ function shorten(text, maxBytes) {
 }
 
 // A stamp in the name is the capture time, which the app promises to remove.
-const withoutTimestamps = (base) =>
-  base.split(TIMESTAMP).reduce((kept, part) => (kept ? kept + part : part.replace(/^[-_ ]+/, "")));
+function withoutStamp(name, { start, end }) {
+  const brackets = /^(\(\)|\[\]|（）)$/.test(name[start - 1] + name[end]) ? 1 : 0;
+  const before = name.slice(0, start - brackets).replace(TRAILING_SEPARATORS, "");
+  const after = name.slice(end + brackets);
+  if (before) return before + after;
+  // What follows may be a name of its own, or only a counter.
+  const rest = after.replace(LEADING_SEPARATORS, "");
+  return /^\p{L}/u.test(rest) ? rest : NO_NAME + after;
+}
+
+const withoutStamps = (name) => findStamps(name).reduceRight(withoutStamp, name);
 
 /** `<original base>_<preset>.jpg`, safe on every file system. */
 export function outputName(sourceName, presetName) {
   const suffix = `_${presetName.replace(FORBIDDEN, "_")}`;
-  const base = withoutTimestamps((sourceName ?? "").replace(EXTENSION, ""))
+  const base = withoutStamps((sourceName ?? "").replace(EXTENSION, ""))
     .replace(FORBIDDEN, "_")
     // A leading point would hide the file.
     .replace(/^[.\s]+/, "");
-  return `${shorten(base, MAX_STEM_BYTES - utf8Length(suffix)) || "photo"}${suffix}.jpg`;
+  return `${shorten(base, MAX_STEM_BYTES - utf8Length(suffix)) || NO_NAME}${suffix}.jpg`;
 }
