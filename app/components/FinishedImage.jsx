@@ -7,10 +7,11 @@ const MAX_ANDROID_PIXELS = 25e6;
 
 function everyPixel(uri, { outputWidth, outputHeight }) {
   if (Platform.OS !== "android") return { source: { uri }, allowDownscaling: false };
-  // Android decodes to a source's stated size in place of the view's.
+  // Android decodes to a source's stated size in place of the view's. A new size alone starts no
+  // decode, but setting `allowDownscaling` does.
   const scale = Math.min(1, Math.sqrt(MAX_ANDROID_PIXELS / (outputWidth * outputHeight)));
   const [width, height] = [outputWidth, outputHeight].map((edge) => Math.ceil(edge * scale));
-  return { source: { uri, width, height } };
+  return { source: { uri, width, height }, allowDownscaling: true };
 }
 
 /** Draws a result's stored file, decoded no larger than the view unless it `isZoomed`. */

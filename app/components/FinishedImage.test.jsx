@@ -5,13 +5,18 @@ import FinishedImage from "./FinishedImage";
 
 const ANDROID_BITMAP_LIMIT = 100 * 1024 * 1024;
 
-/** The width that expo-image decodes a zoomed file to; null if that is only its view's. */
+/** The width that expo-image decodes a shown file to once zoomed; null if only its view's. */
 function decodedWidth(outputWidth, outputHeight) {
   const item = { outputPath: "file:///a.jpg", outputWidth, outputHeight };
-  render(<FinishedImage item={item} isZoomed />);
+  render(<FinishedImage item={item} />);
+  const fitted = screen.UNSAFE_getByType(Image).props;
+  screen.rerender(<FinishedImage item={item} isZoomed />);
   const { source, allowDownscaling, enforceEarlyResizing } = screen.UNSAFE_getByType(Image).props;
-  if (phone.isAndroid) return allowDownscaling === false ? outputWidth : (source.width ?? null);
-  return allowDownscaling === false && !enforceEarlyResizing ? outputWidth : null;
+  if (!phone.isAndroid)
+    return allowDownscaling === false && !enforceEarlyResizing ? outputWidth : null;
+  // ExpoImageViewWrapper.kt compares sources by their address alone.
+  if (source.uri === fitted.source.uri && allowDownscaling === fitted.allowDownscaling) return null;
+  return allowDownscaling === false ? outputWidth : (source.width ?? null);
 }
 
 test("a zoomed picture has every pixel", () => {
