@@ -1,15 +1,25 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { activity } from "expo-keep-awake";
 import { BackHandler } from "react-native";
 import { phone } from "../../testing/fakes/phone";
 import { button, holdEncodes, launch, tap } from "../../testing/phoneScreens";
 import { cameraJpeg } from "../../testing/pictures";
+import { keepScreenAwake } from "../device/keepAwake";
 
-jest.mock("expo-keep-awake", () => ({
-  activateKeepAwakeAsync: jest.fn(async () => {}),
-  deactivateKeepAwake: jest.fn(async () => {}),
-}));
-beforeEach(() => [activateKeepAwakeAsync, deactivateKeepAwake].forEach((call) => call.mockClear()));
+// As ExpoKeepAwakeManager.kt, whose record outlives the window that it describes.
+jest.mock("expo-keep-awake", () => {
+  const activity = { window: { isKeptOn: false } };
+  let isActivated = false;
+  async function setActivated(wanted) {
+    if (!activity.window) throw new Error("The current activity is no longer available");
+    if (isActivated !== wanted) activity.window.isKeptOn = isActivated = wanted;
+  }
+  return {
+    activity,
+    activateKeepAwakeAsync: () => setActivated(true),
+    deactivateKeepAwake: () => setActivated(false),
+  };
+});
 
 const backListeners = jest.spyOn(BackHandler, "addEventListener");
 const pressSystemBack = () => act(async () => backListeners.mock.lastCall[1]());
@@ -30,13 +40,22 @@ test.each([
   expect(screen.getByText("2 cancelled")).toBeOnTheScreen();
 });
 
-test("the screen stays awake during a job, and no longer", async () => {
+async function expectAwakeForOneJob() {
   const resume = holdEncodes();
   await launch();
   phone.photosToPick = [{ name: "1.jpg", bytes: await cameraJpeg() }];
   await tap(button("Choose photos"));
-  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
-  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  expect(activity.window.isKeptOn).toBe(true);
   resume();
-  await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(activity.window.isKeptOn).toBe(false));
+}
+
+test("the screen stays awake during a job, and no longer", expectAwakeForOneJob);
+
+test("the screen stays awake though an earlier job lost its activity", async () => {
+  const release = await act(async () => keepScreenAwake());
+  activity.window = null;
+  await act(async () => release());
+  activity.window = { isKeptOn: false };
+  await expectAwakeForOneJob();
 });
