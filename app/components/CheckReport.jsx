@@ -49,7 +49,9 @@ export default function CheckReport({ item, preset, onViewPicture }) {
         )}
       </Section>
       <FactCard title="Limits" facts={limitFacts(item, preset)} />
-      <ComparisonTable rows={comparisonRows(item, { pickerHidesLocation })} />
+      <Section title="What changed">
+        <ComparisonTable rows={comparisonRows(item, { pickerHidesLocation })} />
+      </Section>
       <FactCard {...removedSection(item, { pickerHidesLocation })} />
       {segments.length > 0 && <SegmentCard segments={segments} />}
       <IconLine icon="eye-outline" iconTone="accent" text={LIMIT_OF_CHECK} />

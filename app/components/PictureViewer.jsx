@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback, useReducer, useState } from "react";
 import { View } from "react-native";
 import { SafeAreaView, useSafeAreaFrame } from "react-native-safe-area-context";
 import useAnnouncement from "../hooks/useAnnouncement";
@@ -15,6 +15,8 @@ export default function PictureViewer({ items, index, onShow, onClose }) {
   const styles = useStyles();
   const room = useSafeAreaFrame();
   const [isActualSize, setActualSize] = useState(false);
+  // A tap clears the buttons off the picture, whose corners need looking at too.
+  const [isBare, toggleBare] = useReducer((wasBare) => !wasBare, false);
   const position = `${index + 1} of ${items.length}`;
   const announced = useAnnouncement(`Photo ${position}`);
 
@@ -38,10 +40,11 @@ export default function PictureViewer({ items, index, onShow, onClose }) {
           index={index}
           room={room}
           onIndexChange={show}
+          onTap={toggleBare}
           onDismiss={onClose}
         />
       )}
-      <SafeAreaView style={styles.overlay}>
+      <SafeAreaView style={[styles.overlay, isBare && styles.hidden]}>
         <View style={styles.bar}>
           <View style={styles.capsule}>
             <Button kind="quiet" icon="close" label="Close" onPress={onClose} />

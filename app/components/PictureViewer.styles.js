@@ -9,6 +9,7 @@ export default themedStyles((colors) => ({
     justifyContent: "space-between",
     pointerEvents: "box-none",
   },
+  hidden: { display: "none" },
   bar: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -38,13 +38,19 @@ export default function ResultList({ job, openId, onOpen }) {
         <Label font="detail" tone="muted" style={styles.count}>
           {`${items.filter((item) => item.selected).length} selected`}
         </Label>
-        <Button
-          kind="quiet"
-          label="Select all"
-          // A file that is not checked is only ever selected by a tap on its own checkbox.
-          onPress={() => selectWhere(job.id, (item) => item.selected || isChecked(item))}
-        />
-        <Button kind="quiet" label="Select none" onPress={() => selectWhere(job.id, () => false)} />
+        <View style={styles.buttons}>
+          <Button
+            kind="quiet"
+            label="Select all"
+            // A file that is not checked is only ever selected by a tap on its own checkbox.
+            onPress={() => selectWhere(job.id, (item) => item.selected || isChecked(item))}
+          />
+          <Button
+            kind="quiet"
+            label="Select none"
+            onPress={() => selectWhere(job.id, () => false)}
+          />
+        </View>
       </View>
     </View>
   );

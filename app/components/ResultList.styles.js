@@ -6,8 +6,8 @@ export default themedStyles(() => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    marginRight: -8,
     marginBottom: -6,
   },
-  count: { flexGrow: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, marginHorizontal: -8 },
+  count: { flexGrow: 1, marginRight: 16 },
 }));

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { fitContainer, Gallery } from "react-native-zoom-toolkit";
 import FinishedImage from "./FinishedImage";
@@ -12,7 +13,7 @@ const PULL_TO_DISMISS = 100;
 const fitted = (item, room) => fitContainer(item.outputWidth / item.outputHeight, room);
 
 /** Swipes between `items` within `room`, and zooms to one pixel of the file a point, or further. */
-export default function ZoomGallery({ items, index, room, onIndexChange, onDismiss }) {
+export default function ZoomGallery({ items, index, room, onIndexChange, onTap, onDismiss }) {
   const gallery = useRef(null);
   const [zoomedIndex, setZoomedIndex] = useState(null);
   const current = items[index];
@@ -34,9 +35,12 @@ export default function ZoomGallery({ items, index, room, onIndexChange, onDismi
     [index, room, zoomedIndex],
   );
 
+  // By the time a release is reported, the picture is already on its way back.
+  const pulled = useSharedValue(0);
   function dismissOnPull({ translateY, released }) {
     "worklet";
-    if (released && translateY > PULL_TO_DISMISS) scheduleOnRN(onDismiss);
+    if (released && pulled.get() > PULL_TO_DISMISS) scheduleOnRN(onDismiss);
+    pulled.set(released ? 0 : translateY);
   }
 
   return (
@@ -51,6 +55,7 @@ export default function ZoomGallery({ items, index, room, onIndexChange, onDismi
         maxScale={Math.max(MIN_ZOOM, current.outputWidth / fitted(current, room).width)}
         tapOnEdgeToItem={false}
         onIndexChange={onIndexChange}
+        onTap={onTap}
         onZoomBegin={setZoomedIndex}
         onVerticalPull={dismissOnPull}
       />

@@ -7,6 +7,9 @@ import { phone } from "../../testing/fakes/phone";
 import { button, convert, launch, tap } from "../../testing/phoneScreens";
 import { cameraJpeg } from "../../testing/pictures";
 
+// Its gestures need a UI thread, so the browser checks try them.
+jest.mock("../components/ZoomGallery", () => "ZoomGallery");
+
 const setWidth = (width) =>
   act(async () => Dimensions.set({ window: { width, height: 800, scale: 2, fontScale: 1 } }));
 const openFirstReport = () => tap(screen.getByText("a_Email.jpg"));

@@ -8,7 +8,7 @@ import { hasPicture } from "../wording/resultText";
 export default function ViewerScreen({ navigation, route }) {
   const { job, item, open } = useOpenPhoto(route.params.jobId);
   const [items] = useState(() => job.items.filter(hasPicture));
-  // A pull or a held key asks more than once, which would close the report as well.
+  // A held key asks more than once, which would close the report as well.
   const close = () => navigation.isFocused() && navigation.goBack();
 
   return (

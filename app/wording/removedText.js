@@ -23,7 +23,7 @@ function listOfKinds(kinds) {
 }
 
 function originalFacts(item, pickerHidesLocation) {
-  const { coordinates, place, camera, captureTime, otherKinds = [] } = item.sourceDetails ?? {};
+  const { coordinates, place, camera, captureTime, otherKinds } = item.sourceDetails;
   const isLocationNameless = item.sourceHadLocation && !coordinates && !place;
   const isCameraNameless = item.sourceHadCameraOrTime && !camera && !captureTime;
   return [
