@@ -15,16 +15,40 @@ import {
 import { FIVE_PRESETS } from "../testing/realPhotos.js";
 import { TABLET } from "./browser.js";
 import { AppDriver, upload } from "./driver.js";
-import { expect, heicFrom, injectComment, onDisk, pauseAtFourthPhoto, test } from "./fixtures.js";
+import {
+  expect,
+  heicFrom,
+  injectComment,
+  onDisk,
+  pauseAtFourthPhoto,
+  shownBytes,
+  test,
+} from "./fixtures.js";
 
 const onePhoto = async (name = "photo.jpg") => upload(name, await cameraJpeg());
+
+// A headless browser answers these itself and fires no event, so the calls are what shows a prompt.
+function recordPermissionRequests() {
+  window.permissionRequests = [];
+  for (const [owner, ...methods] of [
+    [navigator.mediaDevices, "getUserMedia", "getDisplayMedia"],
+    [navigator.geolocation, "getCurrentPosition", "watchPosition"],
+    [navigator.clipboard, "read", "readText"],
+    [navigator.storage, "persist"],
+    [Notification, "requestPermission"],
+    [FileSystemHandle.prototype, "requestPermission"],
+    [window, "showDirectoryPicker"],
+  ]) {
+    for (const method of methods)
+      owner[method] = async () => window.permissionRequests.push(method);
+  }
+}
 
 test("1. a fresh install lists the four built-in presets and asks for no permission", async ({
   app,
   page,
 }) => {
-  const prompts = [];
-  page.on("dialog", (dialog) => prompts.push(dialog));
+  await page.addInitScript(recordPermissionRequests);
   await app.open();
   await expect(page.getByRole("radio")).toContainText([
     "Job application≤1 MB, 2000 px",
@@ -32,7 +56,8 @@ test("1. a fresh install lists the four built-in presets and asks for no permiss
     "Classified ad1600 px",
     "Email≤300 KB, 1280 px",
   ]);
-  expect(prompts).toEqual([]);
+  await app.convert("Email", await onePhoto());
+  expect(await page.evaluate(() => window.permissionRequests)).toEqual([]);
 });
 
 test("2. a 4 MB HEIC with GPS fits Online form, is checked and preselected, and gets the note", async ({
@@ -106,8 +131,7 @@ test("4. a detailed 6000 px photo fits 20 KB at a reduced long edge, which is na
 test("5. orientation 6 gives an upright preview and no orientation tag", async ({ app }) => {
   await app.open();
   await app.convert("Email", upload("turned.jpg", await sideways(6, "jpeg")));
-  const preview = await app.rows.locator("img").getAttribute("src");
-  expect(await colorError(Buffer.from(preview.split(",")[1], "base64"))).toBeLessThan(8);
+  expect(await colorError(await shownBytes(app.rows.locator("img")))).toBeLessThan(8);
   await app.openReport(0);
   expect((await app.comparison()).Orientation).toEqual(["Rotated 90° (6)", "No tag"]);
 });

@@ -77,3 +77,12 @@ export const injectComment = (page) =>
         ])
       : bytes,
   );
+
+/** The file behind an `img`, once it is drawn. */
+export async function shownBytes(picture) {
+  const base64 = await picture.evaluate(async (image) => {
+    await image.decode();
+    return (await (await fetch(image.src)).bytes()).toBase64();
+  });
+  return Buffer.from(base64, "base64");
+}

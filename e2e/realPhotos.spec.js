@@ -1,7 +1,6 @@
 import path from "node:path";
 import {
   faultsOf,
-  FIVE_PRESETS,
   mustBeRefused,
   NO_PHOTOS,
   PHOTOS_DIR,
@@ -72,7 +71,7 @@ for (const preset of PRESETS_TO_RUN) {
     test(`${preset.name}: real photos ${first + 1} to ${first + photos.length} come out right`, async ({
       app,
     }) => {
-      await app.open(FIVE_PRESETS);
+      await app.open([preset]);
       await app.convert(
         preset.name,
         photos.map(({ file }) => path.join(PHOTOS_DIR, file)),

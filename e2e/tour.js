@@ -39,6 +39,12 @@ export async function tour(app, visit) {
   await visit("results-notice");
   await app.openReport(0);
   await visit("report");
+  await page.getByTestId("finished-picture").click();
+  await page.getByTestId("picture-viewer").waitFor();
+  await visit("viewer");
+  await press("Actual size");
+  await visit("viewer-actual-size");
+  await press("Close");
   if (!(await app.rows.first().isVisible())) await press("Back");
 
   await press("Back", "Presets");
