@@ -1,13 +1,17 @@
-import { Pressable } from "react-native";
+import { Keyboard, Pressable } from "react-native";
 import { selectionTick } from "../device/haptics";
+import useDoubleTapGuard from "../hooks/useDoubleTapGuard";
 import useStyles from "./Tappable.styles";
 
 /** The base of every control. A checkbox, radio or switch also passes `checked`. */
 export default function Tappable({ role = "button", checked, disabled, onPress, style, ...props }) {
   const styles = useStyles();
+  const isStray = useDoubleTapGuard(props["aria-label"]);
   const isChoice = role !== "button";
 
-  function press() {
+  function press(event) {
+    if (isStray(event)) return;
+    Keyboard.dismiss();
     if (isChoice) selectionTick();
     onPress();
   }
