@@ -5,6 +5,7 @@ import { act, createElement } from "react";
 import App from "../app/App";
 import { useJobStore } from "../app/stores/jobStore";
 import { usePresetStore } from "../app/stores/presetStore";
+import { storage } from "./fakes/asyncStorage";
 import { phone } from "./fakes/phone";
 
 export const PRESETS_KEY = "@photo-resizer/presets";
@@ -23,6 +24,7 @@ export async function launch(firstText = "Photo Resizer") {
 /** As after a force-quit: only storage and files remain. */
 export async function relaunch() {
   screen.unmount();
+  storage.relaunch();
   for (const store of [useJobStore, usePresetStore]) store.setState(store.getInitialState());
   await launch();
 }

@@ -6,9 +6,6 @@ import { useJobStore } from "../app/stores/jobStore";
 import { usePresetStore } from "../app/stores/presetStore";
 import { discardPhone, phone, resetPhone } from "./fakes/phone";
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
-);
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,

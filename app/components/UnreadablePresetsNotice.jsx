@@ -1,10 +1,12 @@
 import { usePresetStore } from "../stores/presetStore";
 import Notice from "./Notice";
 
+const TEXTS = {
+  notRead: "Your saved presets could not be read. Close the app and open it again.",
+  allInvalid: "Your saved presets could not be read, so the built-in ones are shown.",
+  someInvalid: "Some of your saved presets could not be read. The others are shown.",
+};
+
 export default function UnreadablePresetsNotice() {
-  const isUnreadable = usePresetStore((state) => state.isUnreadable);
-  if (!isUnreadable) return null;
-  return (
-    <Notice isError text="Your saved presets could not be read, so the built-in ones are shown." />
-  );
+  return <Notice isError text={TEXTS[usePresetStore((state) => state.fault)]} />;
 }

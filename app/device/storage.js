@@ -1,19 +1,24 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import * as v from "valibot";
-import { storedPresetsSchema, storedSettingsSchema } from "../utils/presets/schema";
+import CRC32 from "crc-32";
 
-export const MALFORMED = Symbol("malformed");
+const storedText = (key) => ({
+  /** Resolves to null if nothing is stored, and rejects if storage fails. */
+  read: () => AsyncStorage.getItem(key),
 
-const storedValue = (key, schema) => ({
-  /** Resolves to the value, to null if none is stored, or to MALFORMED. Rejects if storage fails. */
-  async read() {
-    const text = await AsyncStorage.getItem(key);
-    if (text === null) return null;
-    const { success, output } = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
-    return success ? output : MALFORMED;
+  async replace(previous, text) {
+    try {
+      await AsyncStorage.setItem(key, text);
+    } catch (error) {
+      // iOS would go on answering with the text that it failed to store.
+      await (previous === null
+        ? AsyncStorage.removeItem(key)
+        : AsyncStorage.setItem(key, previous));
+      throw error;
+    }
   },
-  write: (value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+
+  setAside: (text) => AsyncStorage.setItem(`${key}-unreadable-${CRC32.str(text) >>> 0}`, text),
 });
 
-export const storedPresets = storedValue("@photo-resizer/presets", storedPresetsSchema);
-export const storedSettings = storedValue("@photo-resizer/settings", storedSettingsSchema);
+export const storedPresets = storedText("@photo-resizer/presets");
+export const storedSettings = storedText("@photo-resizer/settings");

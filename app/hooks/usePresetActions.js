@@ -14,7 +14,7 @@ export default function usePresetActions() {
 
   async function restoreBuiltIns() {
     await store().restoreBuiltIns();
-    return "The four built-in presets have their original values.";
+    return "Built-in presets restored.";
   }
 
   async function importBackup() {
@@ -23,13 +23,13 @@ export default function usePresetActions() {
       if (incoming) navigation.navigate("ImportResult", { counts: await store().merge(incoming) });
     } catch (error) {
       navigation.navigate("ImportResult", {
-        error: reasonFor(error, "The file could not be read."),
+        error: reasonFor(error, "This file could not be opened. Choose it again."),
       });
     }
   }
 
-  const exportBackup = () =>
-    exportBackupFile(BACKUP_FILE_NAME, writeBackup(store().presets, Date.now()));
+  const exportBackup = async () =>
+    exportBackupFile(BACKUP_FILE_NAME, writeBackup(await store().presetsToExport(), Date.now()));
 
   return {
     // Not one at a time: a second tap on another preset must count.

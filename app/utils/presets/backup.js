@@ -1,11 +1,19 @@
 import * as v from "valibot";
 import { Failure } from "../failures.js";
-import { MB } from "../units.js";
-import { withAdded, withReplaced } from "./presetList.js";
+import { KB } from "../units.js";
+import { builtInWithKey } from "./builtIns.js";
+import { nextSortOrder } from "./presetList.js";
 import { backupPresetSchema } from "./schema.js";
+import { MAX_STORED_BYTES } from "./storedList.js";
 
 export const BACKUP_FILE_NAME = "photo-resizer-presets.json";
 const FORMAT_VERSION = 1;
+// Far more than a full list takes, however it is indented.
+const MAX_BACKUP_BYTES = 5 * MAX_STORED_BYTES;
+
+const EXPORT_AGAIN = "Export the backup again, and choose the new file.";
+const DAMAGED = `This backup is cut off, or another program has changed it. ${EXPORT_AGAIN}`;
+const NOT_A_BACKUP = `This file is not a preset backup. Choose one that “Export backup” made, usually named ${BACKUP_FILE_NAME}.`;
 
 export const writeBackup = (presets, now) =>
   JSON.stringify(
@@ -20,13 +28,12 @@ export const writeBackup = (presets, now) =>
 
 // Not failingAs, which reads a cause from the error's text: a parser's error quotes the file.
 function parseJson(bytes) {
-  let text;
   try {
-    text = new TextDecoder("utf-8", { fatal: true }).decode(bytes);
-    return JSON.parse(text);
+    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   } catch {
-    const expected = text === undefined ? "UTF-8 text" : "valid JSON";
-    throw new Failure(`The file is not a preset backup: it is not ${expected}.`);
+    // Without its zero bytes, text that an editor saved as UTF-16 is recognized too.
+    const start = new TextDecoder().decode(bytes.slice(0, KB)).replaceAll("\0", "");
+    throw new Failure(/formatVersion|exportedAt/.test(start) ? DAMAGED : NOT_A_BACKUP);
   }
 }
 
@@ -35,46 +42,52 @@ function parsePreset(entry, index) {
   if (success) return output;
   const name = typeof entry?.name === "string" && entry.name.trim().slice(0, 40);
   throw new Failure(
-    `Preset ${index + 1}${name ? ` (“${name}”)` : ""} is not valid. ${issues[0].message}`,
+    `Preset ${index + 1}${name ? ` (“${name}”)` : ""} in this backup is not valid. ${issues[0].message} ${EXPORT_AGAIN}`,
   );
 }
 
 /** The presets in a backup file, given as `{ size, bytes() }`. Any fault rejects the whole file. */
 export async function readBackup(file) {
-  if (file.size === 0) throw new Failure("The file is empty.");
-  if (file.size > MB) throw new Failure("The file is too large: a backup is at most 1 MB.");
+  if (file.size === 0) throw new Failure(`This file is empty. ${EXPORT_AGAIN}`);
+  if (file.size > MAX_BACKUP_BYTES) throw new Failure(NOT_A_BACKUP);
 
   const backup = parseJson(await file.bytes());
-  if (typeof backup?.formatVersion !== "number") {
-    throw new Failure("The file is not a preset backup: it has no formatVersion number.");
-  }
-  if (backup.formatVersion !== FORMAT_VERSION) {
+  if (backup?.formatVersion === undefined) throw new Failure(NOT_A_BACKUP);
+  if (typeof backup.formatVersion === "number" && backup.formatVersion > FORMAT_VERSION) {
     throw new Failure(
-      `The backup has format version ${backup.formatVersion}, and this app reads version ${FORMAT_VERSION}.`,
+      "This backup is from a newer version of the app. Update the app to import it.",
     );
   }
-  if (!Array.isArray(backup.presets)) throw new Failure("The backup has no list of presets.");
+  if (backup.formatVersion !== FORMAT_VERSION || !Array.isArray(backup.presets)) {
+    throw new Failure(DAMAGED);
+  }
   return backup.presets.map(parsePreset);
 }
 
 /** Returns the merged `presets` and how many were `added`, `updated` and `skipped`. */
 export function mergePresets(current, incoming) {
-  const counts = { added: 0, updated: 0, skipped: 0 };
-  let presets = current;
+  const merged = { presets: [], added: 0, updated: 0, skipped: 0 };
+  const [byId, byKey] = [new Map(), new Map()];
+  function add(preset) {
+    merged.presets.push(preset);
+    byId.set(preset.id, preset);
+    if (preset.builtInKey !== null) byKey.set(preset.builtInKey, preset);
+  }
+  for (const preset of current) add({ ...preset });
+
+  let sortOrder = nextSortOrder(current);
   for (const preset of incoming) {
     const { id, builtInKey, ...values } = preset;
-    const match =
-      presets.find((other) => builtInKey !== null && other.builtInKey === builtInKey) ??
-      presets.find((other) => other.id === id);
+    const match = byKey.get(builtInKey) ?? byId.get(id);
     if (!match) {
-      presets = withAdded(presets, preset);
-      counts.added += 1;
+      add({ ...preset, sortOrder: builtInWithKey(builtInKey)?.sortOrder ?? sortOrder++ });
+      merged.added += 1;
     } else if (Date.parse(preset.updatedAt) > Date.parse(match.updatedAt)) {
-      presets = withReplaced(presets, match, values);
-      counts.updated += 1;
+      Object.assign(match, values);
+      merged.updated += 1;
     } else {
-      counts.skipped += 1;
+      merged.skipped += 1;
     }
   }
-  return { presets, ...counts };
+  return merged;
 }

@@ -2,11 +2,13 @@ import fs from "node:fs";
 import { mergePresets, readBackup, writeBackup } from "./backup.js";
 import { BUILT_IN_PRESETS } from "./builtIns.js";
 import { inDisplayOrder, withBuiltInsRestored, withSaved } from "./presetList.js";
+import { MAX_STORED_BYTES, readStoredList, writeStoredList } from "./storedList.js";
 
 const RELEASED = fs.readFileSync("testing/released/backup-v1.json", "utf8");
 const { presets: RELEASED_PRESETS } = JSON.parse(RELEASED);
 const [, EDITED_EMAIL, VISA] = RELEASED_PRESETS;
 const EMAIL = BUILT_IN_PRESETS[3];
+const NOW = "2027-02-01T00:00:00.000Z";
 
 const read = (content) =>
   readBackup({ size: Buffer.byteLength(content), bytes: async () => Buffer.from(content) });
@@ -31,22 +33,25 @@ test("an export has the documented shape, without sortOrder", () => {
 });
 
 test.each([
-  ["", /empty/],
-  ["quota report", /not valid JSON/],
-  [RELEASED.slice(0, -20), /not valid JSON/],
-  [Buffer.from(RELEASED.replace("签证", ""), "latin1"), /UTF-8/],
-  [RELEASED.padEnd(1024 * 1024 + 1), /at most 1 MB/],
-  ["null", /no formatVersion/],
-  ['{"formatVersion": 2, "presets": []}', /version 2/],
-  ['{"formatVersion": 1}', /no list of presets/],
-  [backupOf(VISA, null), /Preset 2 .*not an object/],
-  [backupOf({ ...VISA, id: undefined }), /Visa.*id is missing/],
+  ["", /empty. Export the backup again/],
+  ["quota report", /not a preset backup. Choose/],
+  ["null", /not a preset backup/],
+  [Buffer.alloc(4e6, "ffd8ffe1", "hex"), /not a preset backup/],
+  [Buffer.alloc(12e6, "ffd8ffe1", "hex"), /not a preset backup/],
+  [RELEASED.slice(0, -20), /backup is cut off.*Export the backup again/],
+  [Buffer.from(RELEASED.replace("签证", ""), "latin1"), /another program has changed it/],
+  [Buffer.from(`\ufeff${RELEASED}`, "utf16le"), /another program has changed it/],
+  ['{"formatVersion": 2, "presets": []}', /newer version of the app/],
+  ['{"formatVersion": 1}', /another program has changed it/],
+  [backupOf(VISA, null), /Preset 2 .*no name and no limits/],
+  [backupOf({ ...VISA, id: undefined }), /Visa.*no ID/],
+  [backupOf({ ...VISA, name: undefined }), /name is required/],
   [backupOf({ ...VISA, name: " " }), /name/],
   [backupOf({ ...VISA, maxBytes: "245760" }), /file size/],
   [backupOf({ ...VISA, maxLongEdgePx: 100 }), /long edge/],
   [backupOf({ ...VISA, maxBytes: null }), /at least one limit/],
   [backupOf({ ...VISA, updatedAt: "2027-01-06T09:00:00" }), /time zone/],
-  [backupOf({ ...VISA, updatedAt: "2027-13-06T09:00:00Z" }), /updatedAt/],
+  [backupOf({ ...VISA, updatedAt: "2027-13-06T09:00:00Z" }), /needs a date/],
 ])("malformed file %# is rejected with its cause", async (content, cause) => {
   await expect(read(content)).rejects.toThrow(cause);
 });
@@ -110,6 +115,48 @@ test("a deleted built-in comes back in its place", () => {
   ]);
 });
 
-test("restoring resets the built-ins and leaves the user's presets alone", () => {
-  expect(withBuiltInsRestored([EDITED_EMAIL, VISA])).toEqual([...BUILT_IN_PRESETS, VISA]);
+test("restoring dates only the built-ins that it resets, so they beat older edits", () => {
+  const before = [BUILT_IN_PRESETS[0], { ...EDITED_EMAIL, sortOrder: 3 }, VISA];
+  const restored = inDisplayOrder(withBuiltInsRestored(before, Date.parse(NOW)));
+  expect(restored).toEqual([...BUILT_IN_PRESETS.slice(0, 3), { ...EMAIL, updatedAt: NOW }, VISA]);
+  expect(mergePresets(restored, [EDITED_EMAIL]).presets).toEqual(restored);
+  expect(withBuiltInsRestored(restored, Date.parse("2028-01-01"))).toEqual(restored);
+});
+
+test("a save that changes no value keeps the date", () => {
+  const values = { name: "Email", maxLongEdgePx: 1280, maxBytes: 307200 };
+  expect(withSaved(BUILT_IN_PRESETS, EMAIL.id, values, Date.parse(NOW))).toEqual(BUILT_IN_PRESETS);
+});
+
+test.each(["9999-12-31T23:59:59.999Z", "9999-12-31T23:59-12:00", "+010000-01-01T00:00:00.000Z"])(
+  "a preset dated %s can be edited, stored and exported",
+  async (updatedAt) => {
+    const { presets } = mergePresets([], await read(backupOf({ ...VISA, updatedAt })));
+    const edited = withSaved(presets, VISA.id, { name: "Mine" }, Date.parse(NOW));
+    const expected = { ...VISA, name: "Mine", updatedAt: "9999-12-31T23:59:59.999Z" };
+    expect(readStoredList(writeStoredList(edited, null)).presets).toMatchObject([expected]);
+    expect(await read(writeBackup(edited, 0))).toEqual([expected]);
+  },
+);
+
+test("a list that could not be read again is never written", () => {
+  expect(() => writeStoredList([{ ...EMAIL, updatedAt: "soon" }], null)).toThrow(/date/);
+});
+
+test("the longest list that can be stored is exported and imported whole", async () => {
+  const presetWith = (id) => ({ ...VISA, name: "a", id: String(id).padStart(5, "0") });
+  const bytesEach = JSON.stringify({ ...presetWith(0), sortOrder: 10000 }).length + 1;
+  const incoming = Array.from({ length: MAX_STORED_BYTES / bytesEach }, (_, id) => presetWith(id));
+  const stored = writeStoredList(mergePresets([], incoming).presets, null);
+  expect(stored.length).toBeGreaterThan(0.99 * MAX_STORED_BYTES);
+  expect(await read(writeBackup(readStoredList(stored).presets, 0))).toEqual(incoming);
+});
+
+test("a merge looks at each preset a fixed number of times", () => {
+  let looks = 0;
+  const watched = (id) =>
+    new Proxy({ ...VISA, id, sortOrder: id }, { get: (preset, key) => (looks++, preset[key]) });
+  const many = (first) => Array.from({ length: 1000 }, (_, index) => watched(first + index));
+  expect(mergePresets(many(0), many(500))).toMatchObject({ added: 500, skipped: 500 });
+  expect(looks).toBeLessThan(2000 * 20);
 });

@@ -44,18 +44,23 @@ export function formOf(preset) {
   };
 }
 
-/** Returns the preset's `values` (null unless valid) and `errors` by name, edge, size and limits. */
+/**
+ * Returns the preset's `values` (null unless valid), `errors` by name, edge, size and limits, and
+ * the size field's `maxBytes`.
+ */
 export function readForm(form) {
   const edge = form.limitsEdge ? readNumber(form.edge, "px") : null;
   const size = form.limitsSize ? readNumber(form.size, form.unit) : null;
+  const maxBytes = size && bytesIn(size.value, form.unit);
   const { success, output, issues } = v.safeParse(editedPresetSchema, {
     name: form.name,
     maxLongEdgePx: edge && edge.value,
-    maxBytes: size && bytesIn(size.value, form.unit),
+    maxBytes,
   });
   const errorAt = (key) => issues?.find(({ path }) => path?.[0].key === key)?.message;
   return {
     values: success ? output : null,
+    maxBytes,
     errors: {
       name: errorAt("name"),
       edge: edge?.error ?? errorAt("maxLongEdgePx"),

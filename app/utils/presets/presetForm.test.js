@@ -66,6 +66,11 @@ test("a name is trimmed and has 1 to 40 characters", () => {
   expect(read({ name: "a".repeat(41) }).errors.name).toBe(MESSAGES.nameTooLong);
 });
 
+test.each(["\u200b\u200d", "\u3164", "\u2800 \u00ad", "\u202e\ufe0f\u0007"])(
+  "the invisible name %j is empty",
+  (name) => expect(read({ name }).errors.name).toBe(MESSAGES.nameMissing),
+);
+
 test("opening and saving a preset never changes its size limit", () => {
   const property = fc.property(fc.integer({ min: 20480, max: 20971520 }), (maxBytes) => {
     const preset = { name: "A", maxLongEdgePx: null, maxBytes };

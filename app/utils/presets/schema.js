@@ -10,10 +10,15 @@ export const MESSAGES = {
   longEdge: "The long edge must be a whole number from 320 to 8000 px.",
   size: "The file size must be from 20 KB to 20 MB.",
   noLimit: "Set at least one limit.",
-  id: "The id must be a text that is not empty.",
-  builtInKey: "builtInKey must be a text or null.",
-  updatedAt: "updatedAt must be an ISO date and time with a time zone, like 2027-01-31T09:30:00Z.",
+  id: "It has no ID.",
+  builtInKey: "It does not say which built-in preset it is.",
+  updatedAt: "It needs a date and time with a time zone, like 2027-01-31T09:30:00Z.",
 };
+
+export const LATEST_DATE = "9999-12-31T23:59:59.999Z";
+
+// Not a space, a control, a zero-width or filler character, or the blank of Braille.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 const wholeNumberFrom = (min, max, message) =>
   v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));
@@ -30,13 +35,16 @@ const IDENTITY = {
   builtInKey: v.nullish(filledText(MESSAGES.builtInKey), null),
   updatedAt: v.pipe(
     v.string(MESSAGES.updatedAt),
-    v.transform((text) => text.replace(" ", "T")),
+    // The first release could date an edit just after the latest date.
+    v.transform((text) => (text.startsWith("+010000-") ? LATEST_DATE : text.replace(" ", "T"))),
     v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/, MESSAGES.updatedAt),
     v.check((text) => !Number.isNaN(Date.parse(text)), MESSAGES.updatedAt),
   ),
 };
 
-const describeShape = ({ path }) => (path ? `${path[0].key} is missing.` : "It is not an object.");
+// The limits and builtInKey may be left out, so a missing key is one of the other three.
+const describeShape = ({ path }) =>
+  path ? (MESSAGES[path[0].key] ?? MESSAGES.nameMissing) : "It has no name and no limits.";
 
 const presetOf = (fields) =>
   v.pipe(
@@ -49,7 +57,10 @@ const presetOf = (fields) =>
 
 const PORTABLE = { id: filledText(MESSAGES.id), ...EDITABLE, ...IDENTITY };
 
-export const editedPresetSchema = presetOf(EDITABLE);
+// A preset that was already saved with an invisible name must still open.
+export const editedPresetSchema = presetOf({
+  ...EDITABLE,
+  name: v.pipe(EDITABLE.name, v.regex(VISIBLE, MESSAGES.nameMissing)),
+});
 export const backupPresetSchema = presetOf(PORTABLE);
-export const storedPresetsSchema = v.array(presetOf({ ...PORTABLE, sortOrder: v.number() }));
-export const storedSettingsSchema = v.object({ lastPresetId: v.nullable(v.string()) });
+export const storedPresetSchema = presetOf({ ...PORTABLE, sortOrder: v.number() });
