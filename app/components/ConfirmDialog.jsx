@@ -1,4 +1,4 @@
-import { Modal, ScrollView, View } from "react-native";
+import { Keyboard, Modal, ScrollView, View } from "react-native";
 import Button from "./Button";
 import ButtonRow from "./ButtonRow";
 import useStyles from "./ConfirmDialog.styles";
@@ -19,9 +19,14 @@ export default function ConfirmDialog({
       transparent
       aria-label={title}
       supportedOrientations={["portrait", "landscape"]}
+      onShow={Keyboard.dismiss}
       onRequestClose={onCancel}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centered}
+      >
         <View style={styles.dialog}>
           <Label font="title" level={1}>
             {title}

@@ -1,5 +1,6 @@
 import { useId } from "react";
 import { TextInput, View } from "react-native";
+import { useColors } from "../theme";
 import useStyles from "./Field.styles";
 import FieldError from "./FieldError";
 import Label from "./Label";
@@ -20,6 +21,7 @@ export default function Field({ label, hint, error, children, ...inputProps }) {
           accessibilityHint={hint}
           aria-invalid={Boolean(error)}
           aria-describedby={error && errorId}
+          placeholderTextColor={useColors().muted}
           returnKeyType="done"
           style={[styles.input, error && styles.invalid]}
         />

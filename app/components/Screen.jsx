@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import IconButton from "./IconButton";
 import Label from "./Label";
@@ -10,12 +10,14 @@ export default function Screen({ title, onBack, action, footer, isFullWidth, tes
   return (
     <SafeAreaView role="main" testID={testID} style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.bar, !isFullWidth && styles.column]}>
-          {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-          <Label font="title" level={1} style={[styles.title, !onBack && styles.firstInBar]}>
-            {title}
-          </Label>
-          {action}
+        <View onTouchEnd={Keyboard.dismiss}>
+          <View style={[styles.bar, !isFullWidth && styles.column]}>
+            {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+            <Label font="title" level={1} style={[styles.title, !onBack && styles.firstInBar]}>
+              {title}
+            </Label>
+            {action}
+          </View>
         </View>
         <View style={styles.fill}>{children}</View>
         {footer && (
@@ -23,6 +25,7 @@ export default function Screen({ title, onBack, action, footer, isFullWidth, tes
             style={styles.footerFrame}
             contentContainerStyle={[styles.footer, styles.column]}
             keyboardShouldPersistTaps="handled"
+            onTouchEnd={Keyboard.dismiss}
             bounces={false}
           >
             {footer}

@@ -10,11 +10,12 @@ export default function usePresetForm(preset) {
   const { run, notice } = useAction();
   const [initial] = useState(() => formOf(preset));
   const [form, setForm] = useState(initial);
+  const [isNameTouched, setNameTouched] = useState(Boolean(preset));
   const [isSaved, setSaved] = useState(false);
   const [heldAction, setHeldAction] = useState(null);
 
   const isChanged = Object.keys(form).some((field) => form[field] !== initial[field]);
-  const { values, errors } = readForm(form);
+  const { values, errors, maxBytes } = readForm(form);
 
   usePreventRemove(isChanged && !isSaved, ({ data }) => setHeldAction(data.action));
 
@@ -23,16 +24,19 @@ export default function usePresetForm(preset) {
   }, [isSaved, navigation]);
 
   async function save() {
-    // Saving nothing must not make the preset newer than another device's real edit.
     if (isChanged && !isSaved) await usePresetStore.getState().save(preset?.id, values);
     setSaved(true);
   }
 
   return {
     form,
-    setterOf: (field) => (value) => setForm((current) => ({ ...current, [field]: value })),
-    // A new, untouched form does not open with a complaint.
-    errors: isChanged ? errors : {},
+    setterOf: (field) => (value) => {
+      if (field === "name") setNameTouched(true);
+      setForm((current) => ({ ...current, [field]: value }));
+    },
+    // A new preset's name is the only field that starts out invalid.
+    errors: isNameTouched ? errors : { ...errors, name: undefined },
+    maxBytes,
     isValid: values !== null,
     save: () => run(save),
     notice,

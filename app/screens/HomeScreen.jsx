@@ -2,30 +2,41 @@ import Button from "../components/Button";
 import ButtonRow from "../components/ButtonRow";
 import IconButton from "../components/IconButton";
 import IconLine from "../components/IconLine";
+import JobRow from "../components/JobRow";
 import Label from "../components/Label";
+import ListBody from "../components/ListBody";
 import NoPresets from "../components/NoPresets";
 import Notice from "../components/Notice";
 import PresetChoice from "../components/PresetChoice";
 import Screen from "../components/Screen";
-import ScrollBody from "../components/ScrollBody";
 import Section from "../components/Section";
 import UnreadablePresetsNotice from "../components/UnreadablePresetsNotice";
 import usePhotoPick from "../hooks/usePhotoPick";
 import usePresetActions from "../hooks/usePresetActions";
 import { useJobStore } from "../stores/jobStore";
 import { usePresetStore } from "../stores/presetStore";
+import { nameWithLimits } from "../utils/presets/limits";
 import { presetInUse } from "../utils/presets/presetList";
+
+const ROWS_IN_SIGHT = 4;
 
 export default function HomeScreen({ navigation }) {
   const presets = usePresetStore((state) => state.presets);
   const selected = usePresetStore(presetInUse);
-  const lastJobId = useJobStore(({ jobs }) => jobs[0]?.id);
+  const jobs = useJobStore((state) => state.jobs);
   const { choosePhotos, isPreparing } = usePhotoPick();
   const { selectPreset, createPreset, restoreBuiltIns, notice } = usePresetActions();
 
   const footer = (
     <>
       <Notice {...notice} />
+      {selected && jobs.length + presets.length > ROWS_IN_SIGHT && (
+        <IconLine
+          icon="radio-button-on"
+          iconTone="accent"
+          text={`Preset: ${nameWithLimits(selected)}`}
+        />
+      )}
       {selected ? (
         <Button
           kind="primary"
@@ -51,46 +62,64 @@ export default function HomeScreen({ navigation }) {
     />
   );
 
+  const header = (
+    <>
+      <UnreadablePresetsNotice />
+      {jobs.length > 0 ? (
+        <Section title="Kept until the app restarts">
+          {jobs.map((job, index) => (
+            <JobRow
+              key={job.id}
+              job={job}
+              isLast={index === 0}
+              disabled={isPreparing}
+              onPress={() => navigation.navigate("Results", { jobId: job.id })}
+            />
+          ))}
+        </Section>
+      ) : (
+        selected && (
+          <Label tone="muted">
+            Fit photos to a limit and remove their location, camera and time data. Each finished
+            file is read back to prove it.
+          </Label>
+        )
+      )}
+      {selected && (
+        <Label font="label" tone="muted" level={2}>
+          What are the photos for?
+        </Label>
+      )}
+    </>
+  );
+
   return (
     <Screen title="Photo Resizer" action={gear} footer={footer}>
-      <ScrollBody>
-        <UnreadablePresetsNotice />
-        {selected ? (
-          <>
-            <Label tone="muted">
-              Fit photos to a limit and remove their location, camera and time data. Each finished
-              file is read back to prove it.
-            </Label>
-            <Section title="What are they for?" role="radiogroup" aria-label="Preset">
-              {presets.map((preset) => (
-                <PresetChoice
-                  key={preset.id}
-                  preset={preset}
-                  isSelected={preset === selected}
-                  disabled={isPreparing}
-                  onPress={() => selectPreset(preset.id)}
-                />
-              ))}
-            </Section>
+      <ListBody
+        // A new job scrolls back to the top, where it is listed.
+        key={jobs.length}
+        role={selected && "radiogroup"}
+        aria-label={selected && "Preset"}
+        data={presets}
+        renderItem={({ item }) => (
+          <PresetChoice
+            preset={item}
+            isSelected={item === selected}
+            disabled={isPreparing}
+            onPress={() => selectPreset(item.id)}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={NoPresets}
+        ListFooterComponent={
+          selected && (
             <IconLine
               icon="lock-closed-outline"
               text="Photos stay on this device. Originals are never changed."
             />
-          </>
-        ) : (
-          <NoPresets />
-        )}
-        {lastJobId && (
-          <ButtonRow>
-            <Button
-              icon="time-outline"
-              label="Last results"
-              disabled={isPreparing}
-              onPress={() => navigation.navigate("Results", { jobId: lastJobId })}
-            />
-          </ButtonRow>
-        )}
-      </ScrollBody>
+          )
+        }
+      />
     </Screen>
   );
 }

@@ -2,17 +2,19 @@ import Button from "../components/Button";
 import ConfirmDialog from "../components/ConfirmDialog";
 import Field from "../components/Field";
 import FieldError from "../components/FieldError";
+import Label from "../components/Label";
 import Notice from "../components/Notice";
 import Screen from "../components/Screen";
 import ScrollBody from "../components/ScrollBody";
-import Section from "../components/Section";
 import Toggle from "../components/Toggle";
 import UnitChoice from "../components/UnitChoice";
 import usePresetForm from "../hooks/usePresetForm";
+import { countOf } from "../utils/units";
 
 export default function PresetEditorScreen({ navigation, route }) {
   const preset = route.params?.preset;
-  const { form, setterOf, errors, isValid, save, notice, leaving } = usePresetForm(preset);
+  const { form, setterOf, errors, maxBytes, isValid, save, notice, leaving } =
+    usePresetForm(preset);
 
   const footer = (
     <>
@@ -28,44 +30,42 @@ export default function PresetEditorScreen({ navigation, route }) {
       footer={footer}
     >
       <ScrollBody>
-        <Field label="Name" value={form.name} error={errors.name} onChangeText={setterOf("name")} />
-        <Section>
-          <Toggle
-            label="Limit long edge"
-            isOn={form.limitsEdge}
-            onChange={setterOf("limitsEdge")}
+        <Field
+          label="Name"
+          placeholder="Required"
+          value={form.name}
+          error={errors.name}
+          onChangeText={setterOf("name")}
+        />
+        <Toggle label="Limit long edge" isOn={form.limitsEdge} onChange={setterOf("limitsEdge")}>
+          <Field
+            label="Long edge"
+            hint="in px"
+            inputMode="numeric"
+            value={form.edge}
+            error={errors.edge}
+            onChangeText={setterOf("edge")}
           />
-          {form.limitsEdge && (
-            <Field
-              label="Long edge"
-              hint="in px"
-              inputMode="numeric"
-              value={form.edge}
-              error={errors.edge}
-              onChangeText={setterOf("edge")}
-            />
+        </Toggle>
+        <Toggle label="Limit file size" isOn={form.limitsSize} onChange={setterOf("limitsSize")}>
+          <Field
+            label="File size"
+            hint={`in ${form.unit}`}
+            inputMode="decimal"
+            value={form.size}
+            error={errors.size}
+            onChangeText={setterOf("size")}
+          >
+            <UnitChoice value={form.unit} onChange={setterOf("unit")} />
+          </Field>
+          {!errors.size && (
+            <Label
+              font="detail"
+              tone="muted"
+            >{`At most ${countOf(maxBytes, "byte")} (1 KB is 1024 bytes)`}</Label>
           )}
-        </Section>
-        <Section>
-          <Toggle
-            label="Limit file size"
-            isOn={form.limitsSize}
-            onChange={setterOf("limitsSize")}
-          />
-          {form.limitsSize && (
-            <Field
-              label="File size"
-              hint={`in ${form.unit}`}
-              inputMode="decimal"
-              value={form.size}
-              error={errors.size}
-              onChangeText={setterOf("size")}
-            >
-              <UnitChoice value={form.unit} onChange={setterOf("unit")} />
-            </Field>
-          )}
-          <FieldError text={errors.limits} />
-        </Section>
+        </Toggle>
+        <FieldError text={errors.limits} />
       </ScrollBody>
       {leaving && (
         <ConfirmDialog

@@ -3,20 +3,40 @@ import Button from "../components/Button";
 import ButtonRow from "../components/ButtonRow";
 import ConfirmDialog from "../components/ConfirmDialog";
 import Label from "../components/Label";
+import ListBody from "../components/ListBody";
 import NoPresets from "../components/NoPresets";
 import Notice from "../components/Notice";
 import PresetRow from "../components/PresetRow";
 import Screen from "../components/Screen";
-import ScrollBody from "../components/ScrollBody";
 import Section from "../components/Section";
 import UnreadablePresetsNotice from "../components/UnreadablePresetsNotice";
 import usePresetActions from "../hooks/usePresetActions";
 import { usePresetStore } from "../stores/presetStore";
+import { editedBuiltIns } from "../utils/presets/presetList";
 
 export default function PresetsScreen({ navigation }) {
   const presets = usePresetStore((state) => state.presets);
   const actions = usePresetActions();
-  const [toDelete, setToDelete] = useState(null);
+  const [question, setQuestion] = useState(null);
+
+  const remove = ({ id, name }) =>
+    setQuestion({
+      title: "Delete this preset?",
+      text: `“${name}” will be removed from this device.`,
+      confirmLabel: "Delete",
+      onConfirm: () => actions.removePreset(id),
+    });
+
+  function restore() {
+    const names = editedBuiltIns(presets).map(({ name }) => `“${name}”`);
+    if (names.length === 0) return actions.restoreBuiltIns();
+    setQuestion({
+      title: "Restore the built-in presets?",
+      text: `Your changes to ${names.join(", ")} will be lost.`,
+      confirmLabel: "Restore",
+      onConfirm: actions.restoreBuiltIns,
+    });
+  }
 
   const footer = (
     <>
@@ -25,42 +45,48 @@ export default function PresetsScreen({ navigation }) {
     </>
   );
 
+  // Above the list, whose end can be far away.
+  const header = (
+    <>
+      <UnreadablePresetsNotice />
+      <Section>
+        <ButtonRow>
+          <Button label="Export backup" onPress={actions.exportBackup} />
+          <Button label="Import backup" onPress={actions.importBackup} />
+          <Button icon="refresh" label="Restore built-ins" onPress={restore} />
+        </ButtonRow>
+        <Label font="detail" tone="muted">
+          A backup holds presets only. Importing one merges it with the presets here.
+        </Label>
+      </Section>
+      <Label font="label" tone="muted" level={2}>
+        On this device
+      </Label>
+    </>
+  );
+
   return (
     <Screen title="Presets" onBack={navigation.goBack} footer={footer}>
-      <ScrollBody>
-        <UnreadablePresetsNotice />
-        <Section>
-          {presets.length === 0 && <NoPresets />}
-          {presets.map((preset) => (
-            <PresetRow
-              key={preset.id}
-              preset={preset}
-              onEdit={() => navigation.navigate("PresetEditor", { preset })}
-              onDelete={() => setToDelete(preset)}
-            />
-          ))}
-          <Button icon="refresh" label="Restore built-ins" onPress={actions.restoreBuiltIns} />
-        </Section>
-        <Section title="Backup">
-          <Label font="detail" tone="muted">
-            A backup holds presets only. Importing one merges it with the presets here.
-          </Label>
-          <ButtonRow>
-            <Button label="Export backup" onPress={actions.exportBackup} />
-            <Button label="Import backup" onPress={actions.importBackup} />
-          </ButtonRow>
-        </Section>
-      </ScrollBody>
-      {toDelete && (
+      <ListBody
+        data={presets}
+        renderItem={({ item: preset }) => (
+          <PresetRow
+            preset={preset}
+            onEdit={() => navigation.navigate("PresetEditor", { preset })}
+            onDelete={() => remove(preset)}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={NoPresets}
+      />
+      {question && (
         <ConfirmDialog
-          title="Delete this preset?"
-          text={`“${toDelete.name}” will be removed from this device.`}
+          {...question}
           cancelLabel="Cancel"
-          confirmLabel="Delete"
-          onCancel={() => setToDelete(null)}
+          onCancel={() => setQuestion(null)}
           onConfirm={() => {
-            setToDelete(null);
-            actions.removePreset(toDelete.id);
+            setQuestion(null);
+            question.onConfirm();
           }}
         />
       )}

@@ -1,0 +1,15 @@
+import { FlatList } from "react-native";
+import useStyles from "./ScrollBody.styles";
+
+/** A screen's scrolling content as a list, which draws only the rows near the visible part. */
+export default function ListBody(props) {
+  const styles = useStyles();
+  return (
+    <FlatList
+      {...props}
+      contentContainerStyle={[styles.content, styles.rows]}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
+    />
+  );
+}
