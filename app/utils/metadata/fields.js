@@ -59,10 +59,11 @@ const FIELDS = {
     "iptc:Digital Creation Date",
     "xmp:CreateDate",
     "file:Creation Time",
+    "file:create-date",
   ],
   gpsDate: ["exif:GPSDateStamp"],
   gpsTime: ["exif:GPSTimeStamp"],
-  otherTime: ["exif:DateTime", "iptc:Digital Creation Time", "xmp:ModifyDate"],
+  otherTime: ["exif:DateTime", "iptc:Digital Creation Time", "xmp:ModifyDate", "file:modify-date"],
 
   description: [
     "exif:ImageDescription",
