@@ -1,5 +1,6 @@
 // Pictures that the tests draw for themselves.
 import sharp from "sharp";
+import { insertAt, join, segment } from "./fileParts.js";
 
 export const RED = [220, 30, 30];
 const GREEN = [30, 170, 60];
@@ -132,4 +133,24 @@ export const QUARTER_CENTERS = [
 export async function colorError(file, expected = QUARTERS, points = QUARTER_CENTERS) {
   const found = (await colorsAt(file, points)).flat();
   return Math.max(...expected.flat().map((value, index) => Math.abs(value - found[index])));
+}
+
+/** A JPEG from a camera that is set to Adobe RGB: it has no profile, and only Exif says so. */
+export function adobeRgbByExif(jpeg) {
+  // A directory of entries, each as [tag, type, count, four bytes of value].
+  const directory = (...entries) =>
+    join(
+      [0, entries.length],
+      ...entries.map(([tag, type, count, value]) =>
+        join([tag >> 8, tag & 0xff, 0, type, 0, 0, 0, count], value),
+      ),
+      [0, 0, 0, 0],
+    );
+  const exif = join(
+    "Exif\0\0MM\0*\0\0\0\x08",
+    directory([0x8769, 4, 1, [0, 0, 0, 26]]),
+    directory([0xa001, 3, 1, [0xff, 0xff, 0, 0]], [0xa005, 4, 1, [0, 0, 0, 56]]),
+    directory([0x0001, 2, 4, "R03\0"]),
+  );
+  return insertAt(jpeg, 2, segment(0xe1, exif));
 }

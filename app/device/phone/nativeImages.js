@@ -1,5 +1,6 @@
 import { ImageManipulator } from "expo-image-manipulator";
-import { deleteCachedCopy } from "./cacheFolders";
+import { newId } from "../ids";
+import { deleteCachedCopy, writeToCache } from "./cacheFolders";
 import { readBytes } from "./readBytes";
 
 // Every function that returns an image returns a new handle, which the caller releases.
@@ -23,6 +24,16 @@ export async function consuming(image, work) {
 
 export const decodeWithin = (uri, edge) =>
   render(ImageManipulator.manipulate(uri, { maxWidth: edge, maxHeight: edge }));
+
+/** Decodes a file that is held in memory, with no copy left behind. */
+export async function decodeBytes(bytes, format, edge) {
+  const uri = await writeToCache("scratch", `${newId()}.${format}`, bytes);
+  try {
+    return await decodeWithin(uri, edge);
+  } finally {
+    deleteCachedCopy(uri);
+  }
+}
 
 /** Resizes in steps of at most 2:1, since Android's one bilinear step skips pixels beyond that. */
 export function resize(image, target) {

@@ -5,9 +5,7 @@ import { SaveFormat } from "expo-image-manipulator";
 import { longEdgeOf } from "../../utils/conversion/sizing";
 import { flattener, hasTransparentPixels } from "../../utils/pixels/flatten";
 import { describeSource } from "../../utils/source/describeSource";
-import { newId } from "../ids";
-import { deleteCachedCopy, writeToCache } from "./cacheFolders";
-import { consuming, crop, decodeWithin, resize, saveAsBytes } from "./nativeImages";
+import { consuming, crop, decodeBytes, resize, saveAsBytes } from "./nativeImages";
 
 // After three halvings, one transparent pixel still lowers its block's alpha by 4 of 255.
 const PROBE_BLOCK = 8;
@@ -42,10 +40,5 @@ export async function flattened(image, { hdr, signal, onWork }) {
     onWork(strip.height / (height + stripHeight));
   }
 
-  const uri = await writeToCache("scratch", `${newId()}.png`, flat.finish());
-  try {
-    return await decodeWithin(uri, longEdgeOf(image));
-  } finally {
-    deleteCachedCopy(uri);
-  }
+  return decodeBytes(flat.finish(), "png", longEdgeOf(image));
 }

@@ -35,7 +35,7 @@ function unpremultiply(samples, maxSample) {
   }
 }
 
-async function decodePixels(handle, { hdr, primariesCode, isPremultiplied }) {
+async function decodePixels(handle, { hdr, isPremultiplied }) {
   const chroma = hdr
     ? libheif.heif_chroma_interleaved_RRGGBBAA_LE
     : libheif.heif_chroma_interleaved_RGBA;
@@ -50,13 +50,13 @@ async function decodePixels(handle, { hdr, primariesCode, isPremultiplied }) {
     const pixels = hdr ? toneMapToSrgb(samples, { bitDepth, ...hdr }) : samples;
     const size = { width: plane.width, height: plane.height };
     const picture = await createImageBitmap(new ImageData(pixels, size.width, size.height));
-    return { picture, size, primariesCode, isToneMapped: Boolean(hdr) };
+    return { picture, size };
   } finally {
     libheif.heif_image_release(image);
   }
 }
 
-/** Returns the upright `picture` and its `size`, in the file's own colors unless `isToneMapped`. */
+/** Returns the upright `picture` and its `size`, in the file's own colors unless it was HDR. */
 export async function decodeHeic({ file, source, heifWasmUrl }) {
   if (pixelsOf(source) > MAX_MEGAPIXELS * 1e6) {
     throw new Failure(

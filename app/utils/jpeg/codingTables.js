@@ -13,8 +13,10 @@ export function tableSlots({ kind, payload }) {
   while (at < payload.length) {
     const [type, number] = [payload[at] >> 4, payload[at] & 0xf];
     if (type > 1 || number > 3) return null;
-    slots.push({ name: kind === "huffman" ? `huffman ${type} ${number}` : `${number}`, number });
-    at += TABLE_LENGTHS[kind](payload, at);
+    const name = kind === "huffman" ? `huffman ${type} ${number}` : `${number}`;
+    const end = at + TABLE_LENGTHS[kind](payload, at);
+    slots.push({ name, number, table: payload.subarray(at, end) });
+    at = end;
   }
   return at === payload.length && at > 0 ? slots : null;
 }

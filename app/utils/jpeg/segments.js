@@ -57,4 +57,6 @@ export function writeAppSegment(number, identifier, ...fields) {
   return concatBytes([[0xff, 0xe0 + number], uint16(payload.length + 2), payload]);
 }
 
-export const wrapAsJpeg = (parts) => concatBytes([[0xff, 0xd8], ...parts, [0xff, 0xd9]]);
+export const END_MARKER = Uint8Array.of(0xff, 0xd9);
+
+export const wrapAsJpeg = (parts) => concatBytes([[0xff, 0xd8], ...parts, END_MARKER]);

@@ -52,6 +52,8 @@ export function readPngHeader(bytes) {
     width: view.getUint32(at),
     height: view.getUint32(at + 4),
     bitDepth: bytes[at + 8],
+    colorType,
+    isInterlaced: bytes[at + 12] === 1,
     hasAlpha: (colorType & ALPHA_BIT) !== 0,
     hasColor: (colorType & COLOR_BIT) !== 0,
   };

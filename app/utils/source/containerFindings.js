@@ -5,9 +5,10 @@ import { findingsOf } from "../metadata/findings.js";
 import { readTags } from "../metadata/tags.js";
 import { xmpRecords } from "../metadata/xmp.js";
 import { pngChunks } from "../pixels/pngChunks.js";
-import { PNG_PICTURE_CHUNKS, riffChunks } from "./containers.js";
+import { riffChunks } from "./containers.js";
 import { boxesIn, dataOf } from "./heif.js";
 import { heifItems } from "./heifItems.js";
+import { PNG_PICTURE_CHUNKS } from "./pngOriginal.js";
 import { pngTextRecords, TEXT_CHUNK_STARTS } from "./pngText.js";
 
 const credentials = () => ({ contentCredentials: true });

@@ -3,35 +3,8 @@
 // A reader may throw a RangeError on a header that is cut short.
 
 import { hasTextAt, textAt, viewOf } from "../bytes.js";
-import { inflateUpTo } from "../inflate.js";
-import { readPngHeader } from "../pixels/pngChunks.js";
-import { MAX_METADATA_BYTES } from "../metadata/tags.js";
 import { readHeif } from "./heif.js";
-
-function inflatePngProfile({ data }) {
-  try {
-    return inflateUpTo(data.subarray(data.indexOf(0) + 2), MAX_METADATA_BYTES);
-  } catch {
-    // Decoders skip a damaged profile and show the picture, so the app does too.
-    return undefined;
-  }
-}
-
-export const PNG_PICTURE_CHUNKS = ["iCCP", "cICP", "tRNS", "IEND"];
-
-function png(bytes, { chunks }) {
-  const find = (type) => chunks.find((chunk) => chunk.type === type);
-  const cicp = find("cICP")?.data;
-  const { width, height, hasAlpha } = readPngHeader(bytes);
-  return {
-    width,
-    height,
-    isWhole: Boolean(find("IEND")),
-    mayHaveAlpha: hasAlpha || Boolean(find("tRNS")),
-    profileBytes: find("iCCP") && inflatePngProfile(find("iCCP")),
-    colorCodes: cicp && { primariesCode: cicp[0], transferCode: cicp[1] },
-  };
-}
+import { readPng } from "./pngOriginal.js";
 
 export function riffChunks(bytes) {
   const chunks = [];
@@ -98,4 +71,4 @@ function bmp(bytes) {
   };
 }
 
-export const CONTAINER_READERS = { png, webp, heic: readHeif, avif: readHeif, gif, bmp };
+export const CONTAINER_READERS = { png: readPng, webp, heic: readHeif, avif: readHeif, gif, bmp };

@@ -1,42 +1,15 @@
-import { bytesOf, hasTextAt } from "../bytes.js";
-import { Failure, failingAs, REASONS } from "../failures.js";
-import { readCoding } from "../jpeg/coding.js";
-import { embeddedProfile } from "../jpeg/profileChunks.js";
 import { hdrOfCodes } from "../color/colorSpaces.js";
 import { readProfile } from "../color/readProfile.js";
-import { ofKind, readFrame, readSegments } from "../jpeg/segments.js";
-import { reachesEnd } from "../jpeg/walk.js";
+import { Failure, failingAs, REASONS } from "../failures.js";
 import { MB } from "../units.js";
-import { CONTAINER_READERS } from "./containers.js";
 import { readContainerFindings } from "./containerFindings.js";
-import { readJpegFindings } from "../jpeg/findings.js";
+import { CONTAINER_READERS } from "./containers.js";
+import { readJpeg } from "./jpegOriginal.js";
 import { turnedSize } from "./orientation.js";
-import { replacing } from "./repairs.js";
 import { sniffFormat } from "./sniffFormat.js";
 
 const MAX_MEGABYTES = 200;
 const MAX_MEGAPIXELS = 250;
-
-function readJpeg(bytes) {
-  const segments = readSegments(bytes);
-  const { width, height } = readFrame(segments);
-  // Samsung's panoramas go straight from the picture data to their trailer, with no end marker.
-  const hasSamsungTrailer = hasTextAt(bytes, bytes.length - 4, "SEFT");
-  return {
-    ...readJpegFindings(bytes, segments),
-    width,
-    height,
-    isWhole: reachesEnd(segments) || hasSamsungTrailer,
-    profile: embeddedProfile(segments),
-    coding: readCoding(segments),
-    repairs: [
-      ...ofKind(segments, "stray").map(({ offset, lengthBytes }) =>
-        replacing(offset, offset + lengthBytes),
-      ),
-      ...(reachesEnd(segments) ? [] : [replacing(bytes.length, bytes.length, bytesOf("\xff\xd9"))]),
-    ],
-  };
-}
 
 async function readContainer(bytes, format) {
   const { tags, findings } = readContainerFindings(bytes, format);
@@ -65,6 +38,14 @@ function geometryOf({ shown, orientation, width, height }) {
   return { ...shown, orientation: isUntagged ? null : shown.orientation, turn: 1 };
 }
 
+// A file that lacks only its end is given one. Telling so means reading all of its picture data.
+async function repairsOf({ isWhole, findEnding, repairs = [] }) {
+  if (isWhole) return repairs;
+  const ending = findEnding && (await failingAs(REASONS.truncated, findEnding));
+  if (!ending) throw new Failure(REASONS.truncated);
+  return [...repairs.filter(({ end }) => end <= ending.start), ending];
+}
+
 /**
  * What an original is and holds, without decoding it. `width`, `height` and `orientation` are as
  * displayed, and `turn` is the Exif orientation that the decoded pixels still need. `hdr` is null
@@ -79,14 +60,14 @@ export async function describeSource(bytes, format) {
         `and the limit is ${MAX_MEGAPIXELS} megapixels`,
     );
   }
-  if (!file.isWhole) throw new Failure(REASONS.truncated);
+  const repairs = await repairsOf(file);
   const geometry = geometryOf(file);
   if (!(geometry.width > 0 && geometry.height > 0)) throw new Failure(REASONS.unsupported);
 
   return {
     format,
     ...geometry,
-    repairs: file.repairs ?? [],
+    repairs,
     coding: file.coding ?? null,
     mayHaveAlpha: Boolean(file.mayHaveAlpha),
     isPremultiplied: Boolean(file.isPremultiplied),

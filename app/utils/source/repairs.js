@@ -9,7 +9,7 @@ export function repaired(original, repairs) {
   if (repairs.length === 0) return original;
   const parts = [];
   let from = 0;
-  for (const { start, end, bytes } of [...repairs].sort((a, b) => a.end - b.end)) {
+  for (const { start, end, bytes } of [...repairs].sort((a, b) => a.start - b.start)) {
     parts.push(original.subarray(from, start), bytes);
     from = end;
   }
