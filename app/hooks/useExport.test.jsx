@@ -63,14 +63,15 @@ test("a sheet that never reports back leaves sharing and saving usable", async (
 describe("in Expo Go", () => {
   beforeEach(async () => {
     phone.hasMultiShare = false;
-    await use("Share selected");
+    await tap(button("Share selected"));
+    await waitFor(() => expect(button("Share next")).toBeEnabled());
   });
 
   test("each further sheet waits for a tap", async () => {
     expect(sheetNames()).toEqual([[NAMES[0]]]);
     expect(screen.getByText(/1 file to go/)).toBeOnTheScreen();
     await tap(button("Share next"));
-    await waitFor(() => expect(screen.queryByText("Share next")).not.toBeOnTheScreen());
+    await waitFor(() => expect(button("Share selected")).toBeEnabled());
     expect(sheetNames()).toEqual(NAMES.map((name) => [name]));
   });
 

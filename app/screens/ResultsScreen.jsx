@@ -44,17 +44,20 @@ export default function ResultsScreen({ navigation, route }) {
   const footer = (
     <>
       <Notice {...notice} />
-      {nextSheet && <NextSheet {...nextSheet} />}
-      <ButtonRow>
-        <Button label="Save to Files" disabled={!canExport} onPress={saveSelected} />
-        <Button
-          kind="primary"
-          icon="share-outline"
-          label="Share selected"
-          disabled={!canExport}
-          onPress={shareSelected}
-        />
-      </ButtonRow>
+      {nextSheet ? (
+        <NextSheet {...nextSheet} />
+      ) : (
+        <ButtonRow>
+          <Button label="Save to Files" disabled={!canExport} onPress={saveSelected} />
+          <Button
+            kind="primary"
+            icon="share-outline"
+            label="Share selected"
+            disabled={!canExport}
+            onPress={shareSelected}
+          />
+        </ButtonRow>
+      )}
     </>
   );
 
