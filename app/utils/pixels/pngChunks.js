@@ -27,14 +27,21 @@ export function pngChunks(bytes, starts) {
     starts?.map((start) => [keyOf(start), start === "IDAT" ? Infinity : MAX_ALIKE]),
   );
   const chunks = [];
-  let type;
+  let type, passed, passedType;
   for (let start = PNG_SIGNATURE.length, end; start + 12 <= length && type !== END; start = end) {
     end = start + 12 + view.getUint32(start);
     if (end > length) break;
     type = view.getInt32(start + 4);
     if (starts) {
-      const key = room.has(type) ? type : type ^ view.getInt32(start + 8);
-      if (!room.get(key)) continue;
+      const longKey = type ^ view.getInt32(start + 8);
+      if (longKey === passed && type === passedType) continue;
+      const key = room.has(type) ? type : longKey;
+      if (!room.get(key)) {
+        // A run of like chunks is looked up only once.
+        passed = longKey;
+        passedType = type;
+        continue;
+      }
       room.set(key, room.get(key) - 1);
     }
     const data = bytes.subarray(start + 8, end - 4);
