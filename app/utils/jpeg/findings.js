@@ -1,5 +1,10 @@
 import { concatBytes, indexOfText, textAt } from "../bytes.js";
-import { holdsVideo, isCredentials, namesGainMap } from "../metadata/attachments.js";
+import {
+  endsInSamsungTrailer,
+  holdsVideo,
+  isCredentials,
+  namesGainMap,
+} from "../metadata/attachments.js";
 import { exifRecords, startsExif } from "../metadata/exif.js";
 import { recordOf } from "../metadata/fields.js";
 import { findingsOf } from "../metadata/findings.js";
@@ -80,11 +85,12 @@ export function readJpegFindings(bytes, segments) {
   // A video can follow the scan with no end marker between, and its bytes can pass for a comment.
   const scanEnd = scan ? scan.offset + scan.lengthBytes : bytes.length;
   const comments = ofKind(segments, "comment").filter(({ offset }) => offset < scanEnd);
+  const afterScan = bytes.subarray(scanEnd);
   return findingsOf([
     ...taggedRecords(segments),
     ...segments.flatMap((segment) => RECORDS_BY_KIND[segment.kind]?.(segment) ?? []),
     recordOf(comments.map((segment) => ["file:Comment", textOf(segment)])),
-    { motionVideo: holdsVideo(bytes.subarray(scanEnd)) },
+    { motionVideo: holdsVideo(afterScan), makerBlock: endsInSamsungTrailer(afterScan) },
     ...extraPictureRecords(segments),
   ]);
 }

@@ -33,7 +33,7 @@ const HEIF_ITEMS = new Map([
 const HEIF_BOXES = new Map([
   ["meta", (data) => ({ gainMap: namesGainMap(data) })],
   ["mpvd", () => ({ motionVideo: true })],
-  ["sefd", (data) => ({ motionVideo: holdsVideo(data) })],
+  ["sefd", (data) => ({ makerBlock: true, motionVideo: holdsVideo(data) })],
   ["uuid", (data) => ({ contentCredentials: isCredentials(data) })],
 ]);
 

@@ -142,6 +142,7 @@ describe("the details", () => {
     const kindsIn = (...parts) => inFile(join(...parts)).details.otherKinds;
     expect(kindsIn(withSegments(jpeg, announcement))).toEqual([]);
     expect(kindsIn(jpeg, jpeg, [0, 0], withSegments(jpeg, announcement))).toEqual(["gainMap"]);
+    expect(kindsIn(jpeg, video, "SEFH....SEFT")).toEqual(["makerBlock", "motionVideo"]);
     expect(kindsIn(jpeg, video)).toEqual(["motionVideo"]);
     expect(kindsIn(jpeg.subarray(0, -2), [0xff, 0xd8], video)).toEqual(["motionVideo"]);
   });
