@@ -2,7 +2,7 @@ import axe from "axe-core";
 import { cameraJpeg } from "../testing/pictures.js";
 import { PHONE, TABLET } from "./browser.js";
 import { upload } from "./driver.js";
-import { expect, test } from "./fixtures.js";
+import { expect, interceptWrites, test } from "./fixtures.js";
 import { tour } from "./tour.js";
 
 const LAYOUTS = {
@@ -76,3 +76,27 @@ test("the space bar works a checkbox", async ({ app }) => {
   await app.rows.getByRole("checkbox").press("Space");
   await expect(app.rows.getByRole("checkbox")).not.toBeChecked();
 });
+
+for (const [reducedMotion, moves] of [
+  ["no-preference", true],
+  ["reduce", false],
+]) {
+  test(`between steps the progress bar ${moves ? "moves on" : "rests under Reduce Motion"}`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await interceptWrites(page, () => new Promise((resolve) => (window.resumeWrite = resolve)));
+    await app.open();
+    await app.pick("Email", upload("a.jpg", await cameraJpeg()));
+    await page.waitForFunction(() => window.resumeWrite);
+    const isAhead = (bar) =>
+      bar.firstChild.getBoundingClientRect().width / bar.clientWidth >
+      bar.ariaValueNow / 100 + 0.01;
+    const bar = page.getByRole("progressbar");
+    await bar.evaluate(({ firstChild }) =>
+      firstChild.getAnimations().forEach((move) => move.finish()),
+    );
+    expect(await bar.evaluate(isAhead)).toBe(moves);
+  });
+}

@@ -1,29 +1,17 @@
-import { useEffect, useState } from "react";
-import { Animated, Platform, View } from "react-native";
+import { View } from "react-native";
 import useReduceMotion from "../hooks/useReduceMotion";
 import useStyles from "./ProgressBar.styles";
+import ProgressFill from "./ProgressFill";
 
 // Progress comes in steps, with none during a decode. So the bar heads for a point past each step,
-// quickly at first and then ever more slowly, in one animation that needs no JavaScript on a phone.
+// quickly at first and then ever more slowly.
 const SHARE_OF_REST = 0.5;
-const CREEP = {
-  duration: 15000,
-  easing: (time) => Math.log1p(time * 400) / Math.log1p(400),
-  isInteraction: false,
-  useNativeDriver: Platform.OS !== "web",
-};
+const CREEP_MS = 15000;
+const CREEP_CURVE = [0, 0.7, 0.1, 0.9];
 
 export default function ProgressBar({ label, fraction }) {
   const styles = useStyles();
   const isStill = useReduceMotion();
-  const [shown] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    const toValue = fraction + (1 - fraction) * SHARE_OF_REST;
-    if (isStill) shown.setValue(fraction);
-    else Animated.timing(shown, { ...CREEP, toValue }).start();
-  }, [fraction, isStill, shown]);
-
   return (
     <View
       accessible
@@ -34,7 +22,12 @@ export default function ProgressBar({ label, fraction }) {
       aria-valuenow={Math.round(fraction * 100)}
       style={styles.track}
     >
-      <Animated.View style={[styles.fill, { transform: [{ scaleX: shown }] }]} />
+      <ProgressFill
+        share={isStill ? fraction : fraction + (1 - fraction) * SHARE_OF_REST}
+        duration={isStill ? 0 : CREEP_MS}
+        curve={CREEP_CURVE}
+        style={styles.fill}
+      />
     </View>
   );
 }
