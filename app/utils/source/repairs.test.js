@@ -82,7 +82,10 @@ describe("a Samsung panorama", () => {
     const whole = await JPEGS.baseline();
     const panorama = asSamsungPanorama(whole);
     expect(await forDecoder(panorama)).toEqual(whole);
-    expect((await describeBytes(panorama)).details.otherKinds).toEqual(["motionVideo"]);
+    expect((await describeBytes(panorama)).details.otherKinds).toEqual([
+      "makerBlock",
+      "motionVideo",
+    ]);
   });
 
   test("does not pass as whole on its last letters alone", async () => {
