@@ -2,7 +2,7 @@ import { SRGB } from "../utils/color/colorSpaces";
 import { longEdgeOf, settleSize } from "../utils/conversion/sizing";
 import { failingAs, REASONS } from "../utils/failures";
 import { encodedColorSpace } from "../utils/jpeg/encodedColorSpace";
-import { decodeOriginal } from "./phone/decodeOriginal";
+import { decodeOriginal, mayLoseAlpha } from "./phone/decodeOriginal";
 import { jpegEncoderFor } from "./phone/jpegEncoder";
 import { consuming, resize } from "./phone/nativeImages";
 import { flattened, probe } from "./phone/pixelPass";
@@ -20,9 +20,10 @@ async function finished(decoded, source, options) {
   let image = null;
   try {
     const { isTransparent, hdr } = source.mayHaveAlpha || source.hdr ? await probe(decoded) : {};
+    const maskSource = !isTransparent && mayLoseAlpha(source) ? source : null;
     image =
-      isTransparent || hdr
-        ? await flattenedAsNeeded(decoded, source, { ...options, hdr })
+      isTransparent || maskSource || hdr
+        ? await flattenedAsNeeded(decoded, source, { ...options, hdr, maskSource })
         : decoded;
     return image;
   } finally {

@@ -8,7 +8,11 @@ const OPTIONS = { limitInputPixels: false, failOn: "none" };
 
 async function heicPixels(bytes) {
   const libheif = createLibheif();
-  const [image] = new libheif.HeifDecoder().decode(bytes);
+  const decoder = new libheif.HeifDecoder();
+  decoder.decode(bytes);
+  const image = new libheif.HeifImage(
+    libheif.heif_js_context_get_primary_image_handle(decoder.decoder),
+  );
   const raw = { width: image.get_width(), height: image.get_height(), channels: 4 };
   const data = Buffer.alloc(raw.width * raw.height * 4);
   await new Promise((resolve, reject) =>
@@ -26,6 +30,21 @@ function bmpPixels(bytes) {
   );
   // Reversing the bytes turns bottom-up BGR into top-down RGB, mirrored.
   return sharp(Buffer.concat(rows).reverse(), { raw: { width, height, channels: 3 } }).flop();
+}
+
+// iOS heeds a HEIF's alpha, premultiplied or not. Android's SkHeifCodec calls every picture opaque.
+async function withSystemAlpha(bytes, loaded) {
+  if (!loaded.hasAlpha || bytes.toString("latin1", 4, 8) !== "ftyp") return loaded;
+  const { data, info } = await loaded.image.raw().toBuffer({ resolveWithObject: true });
+  const isPremultiplied = bytes.includes("\0\0\0\x0eprem");
+  for (let at = 0; at < data.length; at += 4) {
+    if (phone.isAndroid) data[at + 3] = 255;
+    for (let i = at; isPremultiplied && i < at + 3; i += 1) {
+      data[i] = Math.min(255, Math.round((data[i] * 255) / (data[at + 3] || 255)));
+    }
+  }
+  const raw = { width: info.width, height: info.height, channels: 4 };
+  return { ...loaded, image: sharp(data, { ...OPTIONS, raw }), hasAlpha: !phone.isAndroid };
 }
 
 async function load(bytes) {
@@ -57,7 +76,7 @@ async function load(bytes) {
 
 /** Decodes upright, downsampled into the bounds with edges that can be a pixel short. */
 export async function decodeBitmap(bytes, { maxWidth = Infinity, maxHeight = Infinity } = {}) {
-  const { image, hasAlpha, profile } = await load(bytes);
+  const { image, hasAlpha, profile } = await withSystemAlpha(bytes, await load(bytes));
   const full = (await image.metadata()).autoOrient;
   const scale = Math.min(1, maxWidth / full.width, maxHeight / full.height);
   // An edge that comes out as 0 throws here.

@@ -1,4 +1,6 @@
+import { Platform } from "react-native";
 import { longEdgeOf, settleSize } from "../../utils/conversion/sizing";
+import { failingAs, REASONS } from "../../utils/failures";
 import { repaired } from "../../utils/source/repairs";
 import { consuming, decodeBytes, decodeWithin, resize } from "./nativeImages";
 import { readBytes } from "./readBytes";
@@ -16,3 +18,13 @@ export async function decodeOriginal(source, maxEdge) {
   // Also when the size stays: only a resize makes iOS redraw HDR pixels into a standard range.
   return consuming(decoded, () => resize(decoded, settleSize(source, decoded, maxEdge)));
 }
+
+/** Android's HEIF decoder takes every picture as opaque. */
+export const mayLoseAlpha = (source) => Platform.OS === "android" && source.maskRepairs !== null;
+
+/** The original's alpha as a gray native image of `size`. */
+export const decodeMask = (source, size) =>
+  failingAs(REASONS.unsupported, async () => {
+    const mask = await decodeOriginal({ ...source, repairs: source.maskRepairs }, longEdgeOf(size));
+    return consuming(mask, () => resize(mask, { width: size.width, height: size.height }));
+  });

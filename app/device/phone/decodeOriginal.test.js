@@ -1,13 +1,17 @@
 import sharp from "sharp";
 import { phone } from "../../../testing/fakes/phone";
 import { asSamsungPanorama, insertAt, profileChunk } from "../../../testing/fileParts";
+import { asPremultiplied } from "../../../testing/heifBoxes";
 import { convertOnPhone, expectNothingLeftBut, outputOf } from "../../../testing/phoneJob";
 import {
   adobeRgbByExif,
   colorError,
   colorsAt,
+  drawn,
   QUARTER_CENTERS,
   quarters,
+  RED,
+  WHITE,
 } from "../../../testing/pictures";
 import { buildProfile } from "../../utils/color/buildProfile";
 import { ADOBE_RGB } from "../../utils/color/colorSpaces";
@@ -44,4 +48,29 @@ test("Adobe RGB that only Exif declares keeps its colors", async () => {
   const item = await convertOne(adobeRgbByExif(values));
   expect(item.sourceProfile).toBe("Adobe RGB (1998)");
   expect(await colorError(outputOf(item), await colorsAt(tagged, QUARTER_CENTERS))).toBeLessThan(5);
+});
+
+describe("a HEIF's transparency turns white", () => {
+  const OPACITIES = [255, 128, 64, 0];
+  const heifOf = (colorOf) =>
+    drawn(1800, 160, (x, y) => {
+      const opacity = OPACITIES[(y < 80 ? 0 : 2) + (x < 900 ? 0 : 1)];
+      return [...colorOf(opacity / 255), opacity];
+    })
+      .avif({ effort: 0, quality: 90 })
+      .toBuffer();
+  const onWhite = OPACITIES.map((opacity) =>
+    RED.map((value, channel) => WHITE[channel] + ((value - WHITE[channel]) * opacity) / 255),
+  );
+
+  test.each([
+    ["straight", () => heifOf(() => RED)],
+    [
+      "premultiplied",
+      async () => asPremultiplied(await heifOf((share) => RED.map((value) => value * share))),
+    ],
+  ])("with %s colors", async (_, draw) => {
+    const item = await convertOne(await draw());
+    expect(await colorError(outputOf(item), onWhite)).toBeLessThan(6);
+  });
 });

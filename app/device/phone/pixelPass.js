@@ -5,6 +5,7 @@ import { SaveFormat } from "expo-image-manipulator";
 import { longEdgeOf } from "../../utils/conversion/sizing";
 import { flattener, hasTransparentPixels } from "../../utils/pixels/flatten";
 import { describeSource } from "../../utils/source/describeSource";
+import { decodeMask } from "./decodeOriginal";
 import { consuming, crop, decodeBytes, resize, saveAsBytes } from "./nativeImages";
 
 // After three halvings, one transparent pixel still lowers its block's alpha by 4 of 255.
@@ -28,17 +29,28 @@ export async function probe(image) {
   return { isTransparent: hasTransparentPixels(png), hdr: (await describeSource(png, "png")).hdr };
 }
 
-/** The image on white and in SDR. */
-export async function flattened(image, { hdr, signal, onWork }) {
+async function flattenedPng(image, mask, { hdr, maskSource, signal, onWork }) {
   const { width, height } = image;
   const flat = flattener({ width, height }, hdr);
   const stripHeight = Math.ceil(PIXELS_PER_STRIP / width);
   for (let originY = 0; originY < height; originY += stripHeight) {
     signal.throwIfAborted();
     const strip = { originX: 0, originY, width, height: Math.min(stripHeight, height - originY) };
-    flat.add(await asPng(crop(image, strip)));
+    flat.add(
+      await asPng(crop(image, strip)),
+      mask && { png: await asPng(crop(mask, strip)), isPremultiplied: maskSource.isPremultiplied },
+    );
     onWork(strip.height / (height + stripHeight));
   }
+  return flat.finish();
+}
 
-  return decodeBytes(flat.finish(), "png", longEdgeOf(image));
+/** The image on white and in SDR. If its decoder lost the alpha, that comes from `maskSource`. */
+export async function flattened(image, options) {
+  const mask = options.maskSource && (await decodeMask(options.maskSource, image));
+  try {
+    return await decodeBytes(await flattenedPng(image, mask, options), "png", longEdgeOf(image));
+  } finally {
+    mask?.release();
+  }
 }

@@ -1,6 +1,7 @@
 import createLibheif from "libheif-js/libheif-wasm/libheif";
 import { pixelsOf } from "../../utils/conversion/sizing";
 import { Failure, failingAs } from "../../utils/failures";
+import { unpremultiply } from "../../utils/pixels/alpha";
 import { toneMapToSrgb } from "../../utils/pixels/toneMap";
 
 // libheif decodes at full size, inside WebAssembly's 2 GB.
@@ -26,13 +27,6 @@ function copyRows({ data, stride, width, height }, Samples) {
     bytes.set(data.subarray(y * stride, y * stride + rowBytes), y * rowBytes);
   }
   return samples;
-}
-
-function unpremultiply(samples, maxSample) {
-  for (let at = 0; at < samples.length; at += 4) {
-    const gain = maxSample / (samples[at + 3] || maxSample);
-    for (let i = at; i < at + 3; i += 1) samples[i] = Math.min(maxSample, samples[i] * gain);
-  }
 }
 
 async function decodePixels(handle, { hdr, isPremultiplied }) {

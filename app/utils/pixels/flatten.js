@@ -2,6 +2,7 @@
 
 import { Zlib } from "fflate";
 import { concatBytes } from "../bytes.js";
+import { RGBA, withMask } from "./alpha.js";
 import {
   PNG_SIGNATURE,
   pngChunks,
@@ -9,11 +10,10 @@ import {
   writeOpaqueHeader,
   writePngChunk,
 } from "./pngChunks.js";
-import { NO_FILTER, pixelLayout, readPngRows, unfilter } from "./pngRows.js";
+import { NO_FILTER, readPngRows, unfilter } from "./pngRows.js";
 import { toneMapToSrgb } from "./toneMap.js";
 
 const COLOR_CHUNKS = ["iCCP", "sRGB", "gAMA", "cHRM", "cICP"];
-const RGBA = pixelLayout({ bitDepth: 8, hasColor: true, hasAlpha: true });
 const HDR_BITS = 10;
 // What each filter makes of full alpha below an opaque row: in the first pixel, and in the others.
 const FILTERED_OPAQUE = [
@@ -103,7 +103,8 @@ const colorChunksOf = (png) =>
 
 /**
  * Takes a picture of `size` as PNG strips, top to bottom, through `add`. `finish` returns it as one
- * opaque PNG, in the same color space, or in sRGB if `hdr` says that it is PQ or HLG.
+ * opaque PNG, in the same color space, or in sRGB if `hdr` says that it is PQ or HLG. A strip
+ * whose alpha is a gray PNG of its own comes with that `mask`: `{ png, isPremultiplied }`.
  */
 export function flattener(size, hdr) {
   const imageData = [];
@@ -112,9 +113,11 @@ export function flattener(size, hdr) {
   let colorChunks;
 
   return {
-    add(png) {
+    add(png, mask) {
       colorChunks ??= readPngHeader(png).hasColor && !hdr ? colorChunksOf(png) : [];
-      deflater.push(concatBytes(flatRows(readPngRows(png), hdr)));
+      const rows = readPngRows(png);
+      const strip = mask ? withMask(rows, readPngRows(mask.png), mask.isPremultiplied) : rows;
+      deflater.push(concatBytes(flatRows(strip, hdr)));
     },
     finish() {
       deflater.push(new Uint8Array(), true);

@@ -49,7 +49,8 @@ async function repairsOf({ isWhole, findEnding, repairs = [] }) {
 /**
  * What an original is and holds, without decoding it. `width`, `height` and `orientation` are as
  * displayed, and `turn` is the Exif orientation that the decoded pixels still need. `hdr` is null
- * unless the pixels are PQ or HLG. A decoder gets the file with its `repairs`.
+ * unless the pixels are PQ or HLG. A decoder gets the file with its `repairs`; with its
+ * `maskRepairs` instead, a HEIF shows its alpha as a gray picture.
  */
 export async function describeSource(bytes, format) {
   const file = format === "jpeg" ? readJpeg(bytes) : await readContainer(bytes, format);
@@ -71,6 +72,7 @@ export async function describeSource(bytes, format) {
     coding: file.coding ?? null,
     mayHaveAlpha: Boolean(file.mayHaveAlpha),
     isPremultiplied: Boolean(file.isPremultiplied),
+    maskRepairs: file.maskRepairs ?? null,
     hdr: hdrOfCodes(file.colorCodes) ?? file.profile?.hdr ?? null,
     primariesCode: file.colorCodes?.primariesCode,
     hasLocation: file.hasLocation,

@@ -1,8 +1,9 @@
 // HEIC and AVIF. ExifReader gives neither the crop nor the color codes, and takes the first profile
 // in the file, which may be a depth map's, so the main picture's properties are read here.
 
-import { hasTextAt, textAt, viewOf } from "../bytes.js";
+import { bytesOf, hasTextAt, textAt, uint32, viewOf } from "../bytes.js";
 import { asShown } from "./heifTransforms.js";
+import { replacing } from "./repairs.js";
 
 const ALPHA_ITEM = /hevc:2015:auxid:1|auxiliary:alpha/;
 export const VERSION_AND_FLAGS = 4;
@@ -35,13 +36,13 @@ export function fieldReader(data, at) {
 // A box's version, its first byte, says how long the item IDs in it are.
 const idLengthIn = (data) => (data[0] === 0 ? 2 : 4);
 
-function firstReferenceFrom(itemId, type, iref) {
-  for (const { data } of ofType(boxesIn(iref, VERSION_AND_FLAGS), type)) {
+/** Each reference of a type, with the item that it is `from` and the first that it is `to`. */
+const referencesOf = (type, iref) =>
+  ofType(boxesIn(iref, VERSION_AND_FLAGS), type).map(({ data }) => {
     const read = fieldReader(data, 0);
-    if (read(idLengthIn(iref)) === itemId && read(2) > 0) return read(idLengthIn(iref));
-  }
-  return null;
-}
+    const from = read(idLengthIn(iref));
+    return { data, from, to: read(2) > 0 ? read(idLengthIn(iref)) : null };
+  });
 
 function propertiesOf(itemId, iprp) {
   const boxes = boxesIn(iprp);
@@ -67,7 +68,22 @@ function readColors(properties) {
   };
 }
 
-function readMainPicture(meta) {
+const isAlpha = (properties) =>
+  ofType(properties, "auxC").some(({ data }) => ALPHA_ITEM.test(textAt(data, 0, data.length)));
+
+// The alpha is a gray picture of its own. These repairs make it the main one, and no one's attachment.
+function maskRepairsOf(bytes, pitm, reference) {
+  const over = (data, at, part) => {
+    const start = data.byteOffset - bytes.byteOffset + at;
+    return replacing(start, start + part.length, part);
+  };
+  return [
+    over(pitm, VERSION_AND_FLAGS, uint32(reference.from).slice(-idLengthIn(pitm))),
+    over(reference.data, -4, bytesOf("none")),
+  ];
+}
+
+function readMainPicture(bytes, meta) {
   const boxes = boxesIn(meta, VERSION_AND_FLAGS);
   const [pitm, iprp, iref] = ["pitm", "iprp", "iref"].map((type) => dataOf(boxes, type));
   const id = pitm && fieldReader(pitm, VERSION_AND_FLAGS)(idLengthIn(pitm));
@@ -76,19 +92,27 @@ function readMainPicture(meta) {
   if (!ispe) return {};
 
   const size = { width: viewOf(ispe).getUint32(4), height: viewOf(ispe).getUint32(8) };
+  const referenceFromMain = (type) => referencesOf(type, iref).find(({ from }) => from === id);
   // A picture that is made of tiles may state its colors only on them.
-  const firstTile = propertiesOf(firstReferenceFrom(id, "dimg", iref), iprp);
+  const firstTile = propertiesOf(referenceFromMain("dimg")?.to, iprp);
+  const shown = asShown(size, properties);
+  const alpha = referencesOf("auxl", iref).find(
+    ({ from, to }) => to === id && isAlpha(propertiesOf(from, iprp)),
+  );
+  const isAlphaTurnedAlike =
+    alpha && asShown(size, propertiesOf(alpha.from, iprp)).orientation === shown.orientation;
   return {
     ...size,
-    shown: asShown(size, properties),
+    shown,
     ...readColors([...properties, ...firstTile]),
     mayHaveAlpha: ALPHA_ITEM.test(textAt(iprp, 0, iprp.length)),
-    isPremultiplied: firstReferenceFrom(id, "prem", iref) !== null,
+    isPremultiplied: Boolean(referenceFromMain("prem")),
+    maskRepairs: isAlphaTurnedAlike ? maskRepairsOf(bytes, pitm, alpha) : null,
   };
 }
 
 export function readHeif(bytes) {
   const boxes = ofType(boxesIn(bytes), "meta", "moov", "mdat");
   const isWhole = boxes.length > 0 && boxes.every(({ end }) => end <= bytes.length);
-  return { isWhole, ...(isWhole && readMainPicture(dataOf(boxes, "meta"))) };
+  return { isWhole, ...(isWhole && readMainPicture(bytes, dataOf(boxes, "meta"))) };
 }
