@@ -15,6 +15,8 @@ const HARMLESS_GROUP =
 const STRUCTURE_TAG =
   /^File:(FileType|FileTypeExtension|MIMEType|ImageWidth|ImageHeight|EncodingProcess|BitsPerSample|ColorComponents|YCbCrSubSampling)$/;
 const DEVICE_OR_THUMBNAIL = /MakeAndModel|Thumbnail/;
+// Kodak's published ProPhoto profile has a make-and-model tag, the same in every copy.
+const KODAK_PROPHOTO_DATE = "1998:12:01 18:58:21";
 
 export async function exifToolTags(file) {
   const { stdout } = await run("exiftool", ["-json", "-a", "-u", "-G1", file]);
@@ -23,7 +25,11 @@ export async function exifToolTags(file) {
 
 /** Everything in a file that is not JFIF, a profile or image data. */
 export async function metadataIn(file) {
-  const names = Object.keys(await exifToolTags(file)).filter(
+  const tags = await exifToolTags(file);
+  if (tags["ICC-header:ProfileDateTime"] === KODAK_PROPHOTO_DATE) {
+    delete tags["ICC_Profile:MakeAndModel"];
+  }
+  const names = Object.keys(tags).filter(
     (name) =>
       DEVICE_OR_THUMBNAIL.test(name) || !(HARMLESS_GROUP.test(name) || STRUCTURE_TAG.test(name)),
   );
