@@ -11,6 +11,8 @@ const store = () => usePresetStore.getState();
 export default function usePresetActions() {
   const navigation = useNavigation();
   const { run, report, notice } = useAction();
+  // Apart from the rest, which need not wait for a share sheet or a download to end.
+  const exporting = useAction();
 
   async function restoreBuiltIns() {
     await store().restoreBuiltIns();
@@ -42,7 +44,7 @@ export default function usePresetActions() {
           .then(() => "Preset deleted."),
       ),
     restoreBuiltIns: () => run(restoreBuiltIns),
-    exportBackup: () => run(exportBackup, "The backup could not be exported."),
+    exportBackup: () => exporting.run(exportBackup, "The backup could not be exported."),
     importBackup: () => run(importBackup),
     notice,
   };

@@ -251,6 +251,14 @@ test("a released backup is imported, its copy is deleted, and an export holds th
   expect(JSON.parse(bytes).presets.map((preset) => preset.name)).toEqual(await storedNames());
 });
 
+test("an export that has not ended holds up nothing else", async () => {
+  phone.sheetsReportBack = false;
+  await openPresets();
+  await tap(button("Export backup"));
+  await importPresets(ownPresets(1));
+  expect(screen.getByText("1 added")).toBeOnTheScreen();
+});
+
 test("a cancelled import does nothing, and a malformed one changes nothing", async () => {
   await openPresets();
   await tap(button("Import backup"));
