@@ -12,7 +12,8 @@ export default function JobRow({ job, isLast, ...props }) {
   const detailId = useId();
   const time = new Date(job.createdAt).toLocaleTimeString([], { timeStyle: "short" });
   const title = isLast ? "Last results" : `Results from ${time}`;
-  const detail = `${countOf(job.items.length, "photo")} · ${job.presetSnapshot.name}`;
+  // In parentheses, since it is no part of the name that voice control listens for.
+  const detail = `(${countOf(job.items.length, "photo")}, ${job.presetSnapshot.name})`;
   return (
     <Tappable
       {...props}

@@ -87,7 +87,7 @@ export default function HomeScreen({ navigation }) {
       )}
       {selected && (
         <Label font="label" tone="muted" level={2}>
-          What are the photos for?
+          Choose a preset
         </Label>
       )}
     </>

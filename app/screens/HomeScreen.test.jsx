@@ -50,10 +50,10 @@ test("every job since launch is listed above the presets, newest first", async (
   await tap(button("Back"));
   await convert("Online form", photos.slice(0, 1));
   await tap(button("Back"));
-  const rows = screen.getAllByText(/^(\d photos? · .*|Job application)$/);
+  const rows = screen.getAllByText(/^(\(\d photos?, .*|Job application)$/);
   expect(rows.map(({ props }) => props.children)).toEqual([
-    "1 photo · Online form",
-    "3 photos · Email",
+    "(1 photo, Online form)",
+    "(3 photos, Email)",
     "Job application",
   ]);
 
