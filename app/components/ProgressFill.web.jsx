@@ -6,7 +6,9 @@ export default function ProgressFill({ share, duration, curve, style }) {
   const fill = useRef(null);
 
   useEffect(() => {
-    const transform = [getComputedStyle(fill.current).transform, `scaleX(${share})`];
+    // As a number, because nothing can be interpolated from the matrix of an empty bar.
+    const shown = new DOMMatrix(getComputedStyle(fill.current).transform).a;
+    const transform = [`scaleX(${shown})`, `scaleX(${share})`];
     for (const earlier of fill.current.getAnimations()) earlier.cancel();
     const easing = `cubic-bezier(${curve.join()})`;
     fill.current.animate({ transform }, { duration, easing, fill: "forwards" });
