@@ -15,15 +15,15 @@ function everyPixel(uri, { outputWidth, outputHeight }) {
 }
 
 /** Draws a result's stored file, decoded no larger than the view unless it `isZoomed`. */
-export default function FinishedImage({ item, isZoomed, contentFit = "contain", ...props }) {
-  const uri = useOutputUri(item.outputPath);
+export default function FinishedImage({ item, isThumbnail, isZoomed, ...props }) {
+  const uri = useOutputUri(item, isThumbnail);
   if (!uri) return null;
   return (
     <Image
       accessibilityLabel=""
       {...props}
       {...(isZoomed ? everyPixel(uri, item) : { source: { uri }, enforceEarlyResizing: true })}
-      contentFit={contentFit}
+      contentFit={isThumbnail ? "cover" : "contain"}
       // The disk cache would outlive the purge at launch, and iOS's memory cache has no limit.
       cachePolicy="none"
       draggable={false}

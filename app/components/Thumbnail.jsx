@@ -15,7 +15,7 @@ export default function Thumbnail({ item }) {
   return (
     <View style={[styles.frame, hasPicture(item) && styles.filled]}>
       {hasPicture(item) ? (
-        <FinishedImage item={item} contentFit="cover" style={[styles.picture, shapeOf(item)]} />
+        <FinishedImage item={item} isThumbnail style={[styles.picture, shapeOf(item)]} />
       ) : (
         <Icon name="image-outline" size={28} tone="outline" />
       )}

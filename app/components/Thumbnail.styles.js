@@ -4,7 +4,7 @@ export default themedStyles((colors) => ({
   frame: {
     width: 96,
     minHeight: 64,
-    maxHeight: 184,
+    maxHeight: 260,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",

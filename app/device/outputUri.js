@@ -1,2 +1,2 @@
-/** The address that a finished file is drawn from. On a phone, its path is one. */
-export const useOutputUri = (path) => path;
+/** The address that a finished photo is drawn from. On a phone, its path is one. */
+export const useOutputUri = (item) => item.outputPath;
