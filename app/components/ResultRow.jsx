@@ -44,7 +44,7 @@ function ResultRow({ item, isOpen, isStacked, onOpen, onToggle }) {
               icon={TOPIC_ICONS[topic]}
               text={text}
               iconTone={tone}
-              tone={tone === "good" ? "muted" : tone}
+              tone={tone === "bad" ? "bad" : "muted"}
             />
           ))}
         {item.error && (
