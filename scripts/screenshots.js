@@ -1,5 +1,5 @@
 // Takes the README's screenshots from the web build, of pictures drawn here.
-import { chromium } from "@playwright/test";
+import { chromium, expect } from "@playwright/test";
 import sharp from "sharp";
 import { launchOptions, PHONE } from "../e2e/browser.js";
 import { AppDriver, upload } from "../e2e/driver.js";
@@ -41,14 +41,22 @@ const page = await browser.newPage({
 });
 const app = new AppDriver(page);
 
+const shots = [];
+async function shoot(picturesIn, count) {
+  if (picturesIn) await expect(picturesIn.locator("img")).toHaveCount(count);
+  await page.evaluate(() => Promise.all([...document.images].map((image) => image.decode())));
+  shots.push(await page.screenshot());
+}
+
 await app.open();
-const shots = [await page.screenshot()];
+await shoot();
 await app.convert("Job application", photos);
-shots.push(await page.screenshot());
+await shoot(app.rows, photos.length);
 await app.openReport(0);
+await shoot(app.report, 1);
 await page.emulateMedia({ colorScheme: "light" });
-await page.waitForTimeout(300);
-shots.push(await page.screenshot());
+await app.text("Removed from the original").evaluate((heading) => heading.scrollIntoView());
+await shoot();
 await browser.close();
 server.close();
 
