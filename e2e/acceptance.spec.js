@@ -152,6 +152,8 @@ test("6. a COM segment injected into the stored file is flagged, not checked and
   await expect(app.report.getByRole("listitem").filter({ hasText: "Unexpected" })).toHaveText([
     /COM · Comment18 bytes/,
   ]);
+  const { length } = await app.output("tampered_Email.jpg");
+  await expect(app.report).toContainText(`Total${length.toLocaleString("en-US")} bytes`);
 });
 
 test("7. a Display P3 source keeps its colors, and the report lists APP2 and the profile", async ({
