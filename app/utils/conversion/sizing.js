@@ -1,4 +1,4 @@
-const MAX_PIXELS = 50e6;
+export const MAX_PIXELS = 50e6;
 export const MIN_LONG_EDGE = 320;
 // What JPEG encoders accept.
 const MAX_JPEG_EDGE = 65500;
