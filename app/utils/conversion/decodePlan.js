@@ -2,9 +2,9 @@ import { MIN_QUALITY } from "./qualityScale.js";
 import { predictorFrom } from "./sizeModel.js";
 import { pixelsOf } from "./sizing.js";
 
-// The original overstates a photo's detail by less than this in four of five cases, and by less
-// than that nearly always.
-const USUAL_ERROR = 1.35;
+// The original overstates a photo's detail by less than this as a rule, and by less than that
+// nearly always.
+const USUAL_ERROR = 1.2;
 const WORST_ERROR = 2.5;
 // Up to here, a picture and its working copy hold under 100 MB, so the margin is as wide as that allows.
 const CHEAP_PIXELS = 12.5e6;

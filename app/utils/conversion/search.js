@@ -29,8 +29,9 @@ function guess(state, firstSample) {
   const predict = predictorFrom(samples.length > 0 ? samples : [firstSample], limit);
 
   const steps = openSteps(state);
+  // The size above the answer has to be seen to fail, and that encode then aims the next one.
   const step =
-    steps.find((open) => predict(ladder[open], MIN_QUALITY) <= limit) ?? steps.at(-1) ?? best.step;
+    steps.findLast((open) => predict(ladder[open], MIN_QUALITY) > limit) ?? steps[0] ?? best.step;
   // The nearest quality, not the one below: both neighbors of the limit must be measured anyway.
   const miss = (quality) => Math.abs(predict(ladder[step], quality) - limit);
   const quality = openQualities(state, step).reduce((a, b) => (miss(a) < miss(b) ? a : b));

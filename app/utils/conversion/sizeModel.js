@@ -1,20 +1,24 @@
 // Guesses a JPEG's size from samples, which are `{ pixels, fineness, bytes }`. A bad guess costs
 // time, never correctness.
 //
-//   log(bytes) = level + slope × log(fineness) + PIXEL_EXPONENT × log(pixels)
+//   density = level + slope × log(fineness) + PIXEL_SLOPE × log(pixels)
+//
+// The density is the logarithm of the bits per pixel, bent a little: finer tables add a smaller
+// share to a detailed picture than to a smooth one. The numbers are fitted to camera photos.
 
 import { fineness } from "./qualityScale.js";
 import { pixelsOf } from "./sizing.js";
 
-const PIXEL_EXPONENT = 0.85;
-const TYPICAL_SLOPE = 0.72;
+const BEND = 0.14;
+const PIXEL_SLOPE = -0.14;
+const TYPICAL_SLOPE = 0.62;
 const MIN_SLOPE = 0.2;
 const TYPICAL_PHOTO = { pixels: 2e6, fineness: 5, bytes: 350e3 };
 
 // The mean of the steps that `coding.step` reads, in the standard table.
 const STANDARD_STEP = 17.3;
 // An original also holds sensor noise, which any lower quality drops.
-const SHARE_WITHOUT_NOISE = 0.85;
+const SHARE_WITHOUT_NOISE = 0.9;
 // Phones' HEICs are about as long as a JPEG of this fineness.
 const HEIC_FINENESS = 2.2;
 
@@ -33,8 +37,11 @@ export function sampleOfOriginal({ format, size, coding, ...source }) {
   return { pixels, fineness: STANDARD_STEP / coding.step, bytes };
 }
 
+const densityOf = ({ bytes, pixels }) => ((8 * bytes) / pixels) ** BEND / BEND;
+const bytesAt = (density, pixels) => (pixels * Math.max(0, density * BEND) ** (1 / BEND)) / 8;
+
 function slopeBetween(a, b) {
-  const measured = Math.log(a.bytes / b.bytes) / Math.log(a.fineness / b.fineness);
+  const measured = (densityOf(a) - densityOf(b)) / Math.log(a.fineness / b.fineness);
   return Math.max(MIN_SLOPE, measured);
 }
 
@@ -51,10 +58,10 @@ export function predictorFrom(samples, limit) {
       (sample) => sample.pixels === base.pixels && sample.bytes !== base.bytes,
     );
     const slope = other ? slopeBetween(base, other) : TYPICAL_SLOPE;
-    return (
-      base.bytes *
-      (fineness(quality) / base.fineness) ** slope *
-      (pixels / base.pixels) ** PIXEL_EXPONENT
-    );
+    const density =
+      densityOf(base) +
+      slope * Math.log(fineness(quality) / base.fineness) +
+      PIXEL_SLOPE * Math.log(pixels / base.pixels);
+    return bytesAt(density, pixels);
   };
 }
