@@ -46,11 +46,16 @@ export async function metadataIn(file) {
 /** The miniature of any file that libvips reads, upright and in sRGB. */
 export async function miniatureByVips(file, scratchFolder) {
   const step = (name) => path.join(scratchFolder, name);
-  const size = ["--height", `${MINIATURE_SIDE}`, "--size", "force"];
   const { stdout: header } = await run("vipsheader", ["-a", file]);
-  const toSrgb =
-    header.includes("icc-profile-data") || /cmyk/.test(header) ? ["--export-profile", "srgb"] : [];
-  await run("vips", ["thumbnail", file, step("small.v"), `${MINIATURE_SIDE}`, ...size, ...toSrgb]);
+  const size = ["--height", `${MINIATURE_SIDE}`, "--size", "force"];
+  // A HEIF is upright once loaded, whatever its Exif says.
+  if (header.includes("heifload")) size.push("--no-rotate");
+  // In a step of its own: `thumbnail` would take a HEIC's embedded preview, and shrink CMYK as inks.
+  const [load, ...options] = /icc-profile-data|cmyk/.test(header)
+    ? ["icc_transform", "srgb", "--embedded", "--intent", "perceptual"]
+    : ["copy"];
+  await run("vips", [load, file, step("full.v"), ...options]);
+  await run("vips", ["thumbnail", step("full.v"), step("small.v"), `${MINIATURE_SIDE}`, ...size]);
   await run("vips", ["colourspace", step("small.v"), step("srgb.v"), "srgb"]);
   await run("vips", ["rawsave", step("srgb.v"), step("pixels.raw")]);
   return fs.readFileSync(step("pixels.raw"));

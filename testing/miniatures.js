@@ -36,9 +36,13 @@ export function meanDifference(original, finished) {
   return errors.reduce((total, error) => total + Math.abs(error), 0) / errors.length;
 }
 
-/** The spread between a cell's three channel errors that 19 cells of 20 stay within, at 32 × 32. */
-export function colorCast(original, finished) {
-  const casts = errorsByCell(original, finished, 32)
+/**
+ * The spread between a cell's three channel errors that 19 cells of 20 stay within, at 32 × 32.
+ * An original under 512 px gets fewer cells, since any JPEG smears color within its 16 px blocks.
+ */
+export function colorCast(original, finished, originalEdge = Infinity) {
+  const side = [32, 16, 8, 4, 2].find((cells) => originalEdge / cells >= 16) ?? 1;
+  const casts = errorsByCell(original, finished, side)
     .map((errors) => Math.max(...errors) - Math.min(...errors))
     .sort((a, b) => a - b);
   return casts[Math.ceil(0.95 * casts.length) - 1];

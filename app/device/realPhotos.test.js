@@ -53,7 +53,7 @@ async function expectRightResult(photo, preset) {
   // container, and the judge's the bitstream.
   const platform = {
     hidesGps: phone.isAndroid,
-    extraDifference: photo.kinds.includes("avif") ? 4 : 0,
+    hasOtherRange: photo.kinds.includes("avif"),
   };
   expect(await faultsOf(photo, preset, shownFor(item), outputOf(item), platform)).toEqual([]);
 }
