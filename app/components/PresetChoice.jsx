@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import Icon from "./Icon";
 import useStyles from "./PresetChoice.styles";
 import PresetSummary from "./PresetSummary";
@@ -21,11 +22,9 @@ export default function PresetChoice({ preset, isSelected, ...props }) {
     >
       <Icon name={ICONS.get(preset.builtInKey) ?? "options-outline"} size={22} />
       <PresetSummary preset={preset} />
-      <Icon
-        name={isSelected ? "radio-button-on" : "radio-button-off"}
-        size={24}
-        tone={isSelected ? "accent" : "outline"}
-      />
+      <View style={[styles.radio, isSelected && styles.radioOn]}>
+        {isSelected && <View style={styles.dot} />}
+      </View>
     </Tappable>
   );
 }

@@ -12,4 +12,15 @@ export default themedStyles((colors) => ({
     backgroundColor: colors.row,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+  radio: {
+    width: 22,
+    height: 22,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 11,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
+  radioOn: { borderColor: colors.accent, backgroundColor: colors.action },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: colors.onAction },
 }));
