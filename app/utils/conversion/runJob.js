@@ -8,8 +8,8 @@ import { workloadFor } from "./workload.js";
  */
 export async function runJob({ items, preset, codec, files, signal, onItem, onProgress }) {
   const context = { preset, codec, files, workload: workloadFor(codec) };
-  // Twice the codec's other places, so that they stay busy behind a slow photo.
-  const lookAhead = 2 * (codec.photosAtOnce - 1);
+  // Enough to keep the codec's other places busy behind a slow photo.
+  const lookAhead = 4 * (codec.photosAtOnce - 1);
   const upcoming = [];
   const abandonUpcoming = () => upcoming.splice(0).forEach((photo) => photo.abandon());
   signal.addEventListener("abort", abandonUpcoming);

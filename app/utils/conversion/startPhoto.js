@@ -33,7 +33,7 @@ export function startPhoto(item, { preset, codec, files, workload }) {
     });
 
   const fitted = workload.inTurn(async () => {
-    const source = await inStorage(() => readSource(item.sourceUri, files));
+    const source = await workload.reading(() => inStorage(() => readSource(item.sourceUri, files)));
     // The original's pixels count, since a decoder that cannot downsample holds them all.
     return { source, fit: await workload.holding(pixelsOf(source), () => fit(source)) };
   }, signal);
