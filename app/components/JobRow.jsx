@@ -1,5 +1,6 @@
 import { useId } from "react";
 import { View } from "react-native";
+import { jobWithId, useJobStore } from "../stores/jobStore";
 import { countOf } from "../utils/units";
 import Icon from "./Icon";
 import Label from "./Label";
@@ -7,11 +8,13 @@ import useRowStyles from "./PresetChoice.styles";
 import useSummaryStyles from "./PresetSummary.styles";
 import Tappable from "./Tappable";
 
+const timeOf = (job) => new Date(job.createdAt).toLocaleTimeString([], { timeStyle: "short" });
+
 /** Leads back to a job's results. */
-export default function JobRow({ job, isLast, ...props }) {
+export default function JobRow({ jobId, isLast, ...props }) {
   const detailId = useId();
-  const time = new Date(job.createdAt).toLocaleTimeString([], { timeStyle: "short" });
-  const title = isLast ? "Last results" : `Results from ${time}`;
+  const job = useJobStore(jobWithId(jobId));
+  const title = isLast ? "Last results" : `Results from ${timeOf(job)}`;
   // In parentheses, since it is no part of the name that voice control listens for.
   const detail = `(${countOf(job.items.length, "photo")}, ${job.presetSnapshot.name})`;
   return (

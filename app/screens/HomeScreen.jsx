@@ -1,3 +1,4 @@
+import { useShallow } from "zustand/react/shallow";
 import Button from "../components/Button";
 import ButtonRow from "../components/ButtonRow";
 import IconButton from "../components/IconButton";
@@ -23,14 +24,15 @@ const ROWS_IN_SIGHT = 4;
 export default function HomeScreen({ navigation }) {
   const presets = usePresetStore((state) => state.presets);
   const selected = usePresetStore(presetInUse);
-  const jobs = useJobStore((state) => state.jobs);
+  // Not the jobs themselves, or Home would render again behind every photo.
+  const jobIds = useJobStore(useShallow(({ jobs }) => jobs.map(({ id }) => id)));
   const { choosePhotos, isPreparing } = usePhotoPick();
   const { selectPreset, createPreset, restoreBuiltIns, notice } = usePresetActions();
 
   const footer = (
     <>
       <Notice {...notice} />
-      {selected && jobs.length + presets.length > ROWS_IN_SIGHT && (
+      {selected && jobIds.length + presets.length > ROWS_IN_SIGHT && (
         <IconLine
           icon="radio-button-on"
           iconTone="accent"
@@ -65,15 +67,15 @@ export default function HomeScreen({ navigation }) {
   const header = (
     <>
       <UnreadablePresetsNotice />
-      {jobs.length > 0 ? (
+      {jobIds.length > 0 ? (
         <Section title="Kept until the app restarts">
-          {jobs.map((job, index) => (
+          {jobIds.map((jobId, index) => (
             <JobRow
-              key={job.id}
-              job={job}
+              key={jobId}
+              jobId={jobId}
               isLast={index === 0}
               disabled={isPreparing}
-              onPress={() => navigation.navigate("Results", { jobId: job.id })}
+              onPress={() => navigation.navigate("Results", { jobId })}
             />
           ))}
         </Section>
@@ -97,7 +99,7 @@ export default function HomeScreen({ navigation }) {
     <Screen title="Photo Resizer" action={gear} footer={footer}>
       <ListBody
         // A new job scrolls back to the top, where it is listed.
-        key={jobs.length}
+        key={jobIds.length}
         role={selected && "radiogroup"}
         aria-label={selected && "Preset"}
         data={presets}

@@ -99,6 +99,9 @@ const DATE_RANGE = new RegExp(
     `(?!${AT}\\d)${oneOf(" - ", WORDS)}${numericDate("(?:20)?\\1")}$`,
 );
 
+// As in "1-Mar-26 2:22".
+const FEWEST_DIGITS = 6;
+
 const isDigit = (code) => /\p{Nd}/u.test(String.fromCharCode(code));
 
 // Unicode lists each script's digits in a row, from 0 to 9.
@@ -122,6 +125,8 @@ const plainly = (name) =>
 export function findStamps(name) {
   const found = [];
   let unread = plainly(name);
+  // The patterns take long to compile, and most names have too few digits for any of them.
+  if (unread.replace(/\D/g, "").length < FEWEST_DIGITS) return found;
   for (const pattern of STAMPS) {
     unread = unread.replace(pattern, (text, start) => {
       if (!DATE_RANGE.test(text)) found.push({ start, end: start + text.length });
