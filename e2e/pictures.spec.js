@@ -102,6 +102,13 @@ for (const preset of ["Email", "Online form"]) {
   });
 }
 
+test("shrinking far does not turn fine stripes into false patterns", async ({ app }) => {
+  const stripes = drawn(9000, 60, (x) => (x % 2 ? WHITE : [0, 0, 0]));
+  const output = await convertOne(app, upload("stripes.png", await stripes.png().toBuffer()));
+  const { channels } = await sharp(output).stats();
+  expect(channels[0].stdev).toBeLessThan(10);
+});
+
 test("a monitor's profile is converted to sRGB and its name is dropped", async ({ app }) => {
   const monitor = withTags(await vipsProfile("p3"), {
     desc: descriptionTag("Jane's monitor"),

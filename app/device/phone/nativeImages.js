@@ -1,4 +1,5 @@
 import { ImageManipulator } from "expo-image-manipulator";
+import { halvingSteps } from "../../utils/conversion/sizing";
 import { newId } from "../ids";
 import { deleteCachedCopy, writeToCache } from "./cacheFolders";
 import { readBytes } from "./readBytes";
@@ -35,15 +36,9 @@ export async function decodeBytes(bytes, format, edge) {
   }
 }
 
-/** Resizes in steps of at most 2:1, since Android's one bilinear step skips pixels beyond that. */
 export function resize(image, target) {
   const context = ImageManipulator.manipulate(image);
-  let { width, height } = image;
-  do {
-    width = Math.max(target.width, Math.ceil(width / 2));
-    height = Math.max(target.height, Math.ceil(height / 2));
-    context.resize({ width, height });
-  } while (width > target.width || height > target.height);
+  for (const size of halvingSteps(image, target)) context.resize(size);
   return render(context);
 }
 

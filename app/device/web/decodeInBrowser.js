@@ -13,7 +13,9 @@ async function decodeJpegInEighths(bytes, size, eighths, options) {
     desiredHeight: Math.ceil((size.height * eighths) / 8),
   });
   try {
-    return { picture: (await decoder.decode()).image, size };
+    const { image } = await decoder.decode();
+    // A video frame would be converted anew each time that it is drawn.
+    return { picture: await createImageBitmap(image).finally(() => image.close()), size };
   } finally {
     decoder.close();
   }

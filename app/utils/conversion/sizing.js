@@ -37,6 +37,15 @@ export function settleSize(source, decoded, maxEdge) {
   return isPixelOff && longEdgeOf(source) > maxEdge ? planned : actual;
 }
 
+/** The sizes on the way down to `target`, at most 2:1 apart: one bilinear step skips pixels beyond that. */
+export function halvingSteps({ width, height }, target) {
+  const half = {
+    width: Math.max(target.width, Math.ceil(width / 2)),
+    height: Math.max(target.height, Math.ceil(height / 2)),
+  };
+  return isSameSize(half, target) ? [half] : [half, ...halvingSteps(half, target)];
+}
+
 /** The shape within `firstEdge`, then each 10% smaller, down to the minimum long edge. */
 export function shrinkLadder(shape, firstEdge) {
   const ladder = [fitWithin(shape, firstEdge)];
