@@ -50,9 +50,10 @@ export async function miniatureByVips(file, scratchFolder) {
   const size = ["--height", `${MINIATURE_SIDE}`, "--size", "force"];
   // A HEIF is upright once loaded, whatever its Exif says.
   if (header.includes("heifload")) size.push("--no-rotate");
+  const depth = header.includes("format: ushort") ? "16" : "8";
   // In a step of its own: `thumbnail` would take a HEIC's embedded preview, and shrink CMYK as inks.
   const [load, ...options] = /icc-profile-data|cmyk/.test(header)
-    ? ["icc_transform", "srgb", "--embedded", "--intent", "perceptual"]
+    ? ["icc_transform", "srgb", "--embedded", "--intent", "perceptual", "--depth", depth]
     : ["copy"];
   await run("vips", [load, file, step("full.v"), ...options]);
   await run("vips", ["thumbnail", step("full.v"), step("small.v"), `${MINIATURE_SIDE}`, ...size]);
