@@ -13,8 +13,7 @@ const PROBE_BLOCK = 8;
 // The screen updates between strips.
 const PIXELS_PER_STRIP = 100000;
 
-const asPng = async (image) =>
-  consuming(await image, (rendered) => saveAsBytes(rendered, { format: SaveFormat.PNG }));
+const asPng = (image) => consuming(image, () => saveAsBytes(image, { format: SaveFormat.PNG }));
 
 /**
  * Tells from a small copy whether the picture `isTransparent`, and its `hdr`. The original cannot:
@@ -25,7 +24,7 @@ export async function probe(image) {
   const height = Math.ceil(image.height / PROBE_BLOCK);
   // Only exact halvings give every pixel the same weight, so the edges are rounded up first.
   const even = await resize(image, { width: width * PROBE_BLOCK, height: height * PROBE_BLOCK });
-  const png = await consuming(even, () => asPng(resize(even, { width, height })));
+  const png = await consuming(even, () => resize(even, { width, height }).then(asPng));
   return { isTransparent: hasTransparentPixels(png), hdr: (await describeSource(png, "png")).hdr };
 }
 
@@ -33,15 +32,20 @@ async function flattenedPng(image, mask, { hdr, maskSource, signal, onWork }) {
   const { width, height } = image;
   const flat = flattener({ width, height }, hdr);
   const stripHeight = Math.ceil(PIXELS_PER_STRIP / width);
+  let addPrevious = async () => {};
   for (let originY = 0; originY < height; originY += stripHeight) {
     signal.throwIfAborted();
     const strip = { originX: 0, originY, width, height: Math.min(stripHeight, height - originY) };
-    flat.add(
-      await asPng(crop(image, strip)),
-      mask && { png: await asPng(crop(mask, strip)), isPremultiplied: maskSource.isPremultiplied },
-    );
+    const stripMask = mask && {
+      png: await crop(mask, strip).then(asPng),
+      isPremultiplied: maskSource.isPremultiplied,
+    };
+    // The phone saves this strip while JavaScript works on the one before.
+    const [png] = await Promise.all([asPng(await crop(image, strip)), addPrevious()]);
+    addPrevious = async () => flat.add(png, stripMask);
     onWork(strip.height / (height + stripHeight));
   }
+  await addPrevious();
   return flat.finish();
 }
 
