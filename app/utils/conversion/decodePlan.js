@@ -6,8 +6,9 @@ import { pixelsOf } from "./sizing.js";
 // nearly always.
 const USUAL_ERROR = 1.2;
 const WORST_ERROR = 2.5;
-// Up to here, a picture and its working copy hold under 100 MB, so the margin is as wide as that allows.
-const CHEAP_PIXELS = 12.5e6;
+// 100 MB hold a picture of the first size with its working copy, or one of the second. The margin
+// for a wrong guess is as wide as the smaller budget that fits allows.
+const PIXEL_BUDGETS = [12.5e6, 25e6];
 
 /** To prove an answer, the search also has to see the next larger size fail. */
 export const stepAbove = (step) => Math.max(0, step - 1);
@@ -19,8 +20,10 @@ export function decodeStep({ ladder, limit, sample }) {
     const answer = ladder.findIndex((size) => predict(size, MIN_QUALITY) / error <= limit);
     return stepAbove(answer === -1 ? ladder.length - 1 : answer);
   };
-  const cheap = ladder.findIndex((size) => pixelsOf(size) <= CHEAP_PIXELS);
-  return cheap <= stepNeeded(1)
-    ? Math.max(cheap, stepNeeded(WORST_ERROR))
-    : stepNeeded(USUAL_ERROR);
+  const withinBudget = PIXEL_BUDGETS.map((pixels) =>
+    ladder.findIndex((size) => pixelsOf(size) <= pixels),
+  ).find((step) => step <= stepNeeded(1));
+  return withinBudget === undefined
+    ? stepNeeded(USUAL_ERROR)
+    : Math.max(withinBudget, stepNeeded(WORST_ERROR));
 }

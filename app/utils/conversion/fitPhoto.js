@@ -56,7 +56,7 @@ export async function fitPhoto({ source, preset, codec, signal, onWork }) {
 
   async function encode(size, quality) {
     if (longEdgeOf(size) > longEdgeOf(image)) {
-      await decodeAt(Math.min(plannedStep(), stepAbove(ladder.indexOf(size))));
+      await decodeAt(Math.min(plannedStep(), ladder.indexOf(size)));
     }
     return encodeFrom(image, size, quality);
   }
