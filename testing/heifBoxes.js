@@ -45,3 +45,13 @@ export const asPremultiplied = (file) =>
   grown(file, ["iref"], endOf(file, "iref"), box("prem", [0, 1, 0, 1, 0, 2]));
 
 export const withMajorBrand = (file, brand) => join(file.subarray(0, 8), brand, file.subarray(12));
+
+/** An AVIF under another brand, by which Android chooses its decoder. */
+export const brandedAs = (brand, file) =>
+  join(
+    file.toString("latin1", 0, endOf(file, "ftyp")).replaceAll("avif", brand),
+    file.subarray(endOf(file, "ftyp")),
+  );
+
+export const withColorCodes = (file, { primaries, transfer }) =>
+  withProperty(file, box("colr", "nclx", [0, primaries, 0, transfer, 0, 6, 0x80]));

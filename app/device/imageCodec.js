@@ -2,7 +2,8 @@ import { SRGB } from "../utils/color/colorSpaces";
 import { longEdgeOf, settleSize } from "../utils/conversion/sizing";
 import { failingAs, REASONS } from "../utils/failures";
 import { encodedColorSpace } from "../utils/jpeg/encodedColorSpace";
-import { decodeOriginal, mayLoseAlpha } from "./phone/decodeOriginal";
+import { decodeOriginal } from "./phone/decodeOriginal";
+import { decoderGaps } from "./phone/decoderGaps";
 import { jpegEncoderFor } from "./phone/jpegEncoder";
 import { consuming, resize } from "./phone/nativeImages";
 import { flattened, probe } from "./phone/pixelPass";
@@ -19,8 +20,9 @@ async function flattenedAsNeeded(image, source, { edgeNeededOf = longEdgeOf, ...
 async function finished(decoded, source, options) {
   let image = null;
   try {
-    const { isTransparent, hdr } = source.mayHaveAlpha || source.hdr ? await probe(decoded) : {};
-    const maskSource = !isTransparent && mayLoseAlpha(source) ? source : null;
+    const seen = source.mayHaveAlpha || source.hdr ? await probe(decoded) : {};
+    const { isTransparent, hdr, losesAlpha } = { ...seen, ...decoderGaps(source) };
+    const maskSource = !isTransparent && losesAlpha ? source : null;
     image =
       isTransparent || maskSource || hdr
         ? await flattenedAsNeeded(decoded, source, { ...options, hdr, maskSource })
@@ -40,7 +42,8 @@ export const imageCodec = {
   async open(source, maxEdge, options) {
     const decoded = await decodeOriginal(source, maxEdge);
     const image = await failingAs(REASONS.notEncoded, () => finished(decoded, source, options));
-    const encoder = jpegEncoderFor(image, encodedColorSpace);
+    const { colorSpace } = decoderGaps(source);
+    const encoder = jpegEncoderFor(image, (bytes) => colorSpace ?? encodedColorSpace(bytes));
     return {
       ...encoder,
       release() {

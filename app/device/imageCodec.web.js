@@ -1,5 +1,5 @@
 import { Asset } from "expo-asset";
-import { spaceOfPrimariesCode, SRGB, STANDARD_SPACES } from "../utils/color/colorSpaces";
+import { SRGB, STANDARD_SPACES, storedColorSpace } from "../utils/color/colorSpaces";
 import { libjpegSetting } from "../utils/conversion/qualityScale";
 import { pickedFiles } from "./web/pickedFiles";
 import { borrowWorker, warmUp, WORKER_COUNT } from "./web/workerPool";
@@ -23,9 +23,7 @@ export const imageCodec = {
     // libheif converts nothing. HDR always ends in sRGB.
     const keepsValues =
       !source.hdr && (source.format === "heic" || STANDARD_SPACES.includes(profile?.space));
-    const colorSpace = keepsValues
-      ? (profile?.space ?? spaceOfPrimariesCode(source.primariesCode))
-      : SRGB;
+    const colorSpace = keepsValues ? storedColorSpace({ ...source, profile }) : SRGB;
     const request = {
       file: pickedFiles.get(source.uri),
       source,

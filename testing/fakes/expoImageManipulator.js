@@ -6,6 +6,7 @@ import { decodeBitmap } from "./systemDecoder.js";
 import { asSharp, encodeJpeg, encodePng } from "./systemEncoder.js";
 
 export const SaveFormat = { JPEG: "jpeg", PNG: "png" };
+export const FlipType = { Horizontal: "horizontal" };
 
 async function decode(uri, bounds) {
   const bitmap = await decodeBitmap(fs.readFileSync(fileURLToPath(uri)), bounds).catch((cause) => {
@@ -100,9 +101,22 @@ class Context extends Handle {
   }
 
   crop({ originX: left, originY: top, width, height }) {
+    return this.#redraw((image) => image.extract({ left, top, width, height }));
+  }
+
+  flip(type) {
+    return this.#redraw((image) => (type === FlipType.Horizontal ? image.flop() : image.flip()));
+  }
+
+  rotate(degrees) {
+    return this.#redraw((image) => image.rotate(degrees));
+  }
+
+  #redraw(change) {
     this.held.task = this.held.task.then(async (bitmap) => {
-      const data = await asSharp(bitmap).extract({ left, top, width, height }).raw().toBuffer();
-      return { ...bitmap, width, height, data };
+      const changed = change(asSharp(bitmap)).raw();
+      const { data, info } = await changed.toBuffer({ resolveWithObject: true });
+      return { ...bitmap, width: info.width, height: info.height, data };
     });
     return this;
   }

@@ -32,33 +32,42 @@ function bmpPixels(bytes) {
   return sharp(Buffer.concat(rows).reverse(), { raw: { width, height, channels: 3 } }).flop();
 }
 
-// iOS heeds a HEIF's alpha, premultiplied or not. Android's SkHeifCodec calls every picture opaque.
+// On Android, expo-image gives AVIF to libavif, which heeds the crop and the alpha and nothing else.
+const goesToLibavif = (bytes) =>
+  phone.isAndroid && /^.{4}ftyp.*avi[fs]/s.test(bytes.toString("latin1", 0, 32));
+
+async function libavifPixels(bytes) {
+  // A property of the same length that changes nothing.
+  const unturned = bytes.toString("latin1").replace(/(?<=\0\0\0\t)(irot|imir)./gs, "a1op\0");
+  const image = sharp(Buffer.from(unturned, "latin1"), { ...OPTIONS, ignoreIcc: true });
+  return { image, hasAlpha: (await image.metadata()).hasAlpha };
+}
+
+// A HEIF's alpha counts, premultiplied or not, but Android's SkHeifCodec calls every picture opaque.
 async function withSystemAlpha(bytes, loaded) {
   if (!loaded.hasAlpha || bytes.toString("latin1", 4, 8) !== "ftyp") return loaded;
   const { data, info } = await loaded.image.raw().toBuffer({ resolveWithObject: true });
   const isPremultiplied = bytes.includes("\0\0\0\x0eprem");
+  const hasAlpha = !phone.isAndroid || goesToLibavif(bytes);
   for (let at = 0; at < data.length; at += 4) {
-    if (phone.isAndroid) data[at + 3] = 255;
+    if (!hasAlpha) data[at + 3] = 255;
     for (let i = at; isPremultiplied && i < at + 3; i += 1) {
       data[i] = Math.min(255, Math.round((data[i] * 255) / (data[at + 3] || 255)));
     }
   }
   const raw = { width: info.width, height: info.height, channels: 4 };
-  return { ...loaded, image: sharp(data, { ...OPTIONS, raw }), hasAlpha: !phone.isAndroid };
+  return { ...loaded, image: sharp(data, { ...OPTIONS, raw }), hasAlpha };
 }
 
 async function load(bytes) {
   if (bytes.toString("latin1", 0, 2) === "BM") return { image: bmpPixels(bytes) };
-  const { icc, hasAlpha, compression } = await sharp(bytes, OPTIONS).metadata();
-  if (compression === "hevc") {
-    const transfer = bytes[bytes.indexOf("colrnclx") + 11];
-    const isHdr = bytes.includes("colrnclx") && transfer >= 16;
-    return {
-      image: await heicPixels(bytes),
-      hasAlpha,
-      profile: isHdr ? await hdrProfile(transfer) : icc,
-    };
-  }
+  if (goesToLibavif(bytes)) return libavifPixels(bytes);
+  const { icc, hasAlpha, format } = await sharp(bytes, OPTIONS).metadata();
+  const transfer = bytes[bytes.indexOf("colrnclx") + 11];
+  const hdr = bytes.includes("colrnclx") && transfer >= 16 ? await hdrProfile(transfer) : null;
+  if (format === "heif" && bytes.includes("hvcC"))
+    return { image: await heicPixels(bytes), hasAlpha, profile: hdr ?? icc };
+  if (hdr) return { image: sharp(bytes, OPTIONS), hasAlpha, profile: hdr };
   const isMatrixRgb = icc?.includes("rXYZ");
   // Android keeps the source's RGB space. iOS converts to a range of its choice: here P3 or sRGB.
   if (isMatrixRgb && (phone.isAndroid || icc.includes("cicp"))) {
@@ -81,8 +90,13 @@ export async function decodeBitmap(bytes, { maxWidth = Infinity, maxHeight = Inf
   const scale = Math.min(1, maxWidth / full.width, maxHeight / full.height);
   // An edge that comes out as 0 throws here.
   const [width, height] = [full.width, full.height].map((edge) => Math.floor(edge * scale + 1e-6));
+  // On Android only the JPEG and WebP decoders scale. Others skip pixels, from 2:1 on.
+  const canScale = !phone.isAndroid || /^(\xff\xd8|RIFF)/.test(bytes.toString("latin1", 0, 4));
   const data = await image
-    .resize(width, height, { fit: "fill" })
+    .resize(width, height, {
+      fit: "fill",
+      kernel: canScale || scale > 0.5 ? "lanczos3" : "nearest",
+    })
     .toColorspace("srgb")
     .ensureAlpha()
     .raw()

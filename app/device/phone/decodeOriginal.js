@@ -1,9 +1,24 @@
-import { Platform } from "react-native";
-import { longEdgeOf, settleSize } from "../../utils/conversion/sizing";
+import { longEdgeOf, pixelsOf, settleSize } from "../../utils/conversion/sizing";
 import { failingAs, REASONS } from "../../utils/failures";
+import { turnedSize } from "../../utils/source/orientation";
 import { repaired } from "../../utils/source/repairs";
+import { decoderGaps } from "./decoderGaps";
 import { consuming, decodeBytes, decodeWithin, resize } from "./nativeImages";
 import { readBytes } from "./readBytes";
+
+// 100 MB. Larger pictures come from sensors that resolve no single pixels, so skipping costs little.
+const MAX_UNSKIPPED_PIXELS = 25e6;
+
+/** The tightest bound at which a decoder skips no more pixels than memory demands. */
+function leastSkippingBound(source) {
+  let stride = 1;
+  while (pixelsOf(source) / stride ** 2 > MAX_UNSKIPPED_PIXELS) stride *= 2;
+  return Math.floor(longEdgeOf(source) / (2 * stride)) + 1;
+}
+
+// A tighter bound would ask the decoder for a thin strip that is less than one pixel high.
+const thinnestBound = (source) =>
+  Math.ceil(longEdgeOf(source) / Math.min(source.width, source.height));
 
 const decodeRepaired = async ({ uri, format, repairs }, edge) =>
   repairs.length === 0
@@ -12,15 +27,14 @@ const decodeRepaired = async ({ uri, format, repairs }, edge) =>
 
 /** The original as an upright native image within `maxEdge`. */
 export async function decodeOriginal(source, maxEdge) {
-  // A tighter bound would ask the decoder for a thin strip that is less than one pixel high.
-  const thinnestBound = Math.ceil(longEdgeOf(source) / Math.min(source.width, source.height));
-  const decoded = await decodeRepaired(source, Math.max(maxEdge, thinnestBound));
+  const { skipsPixels, turn } = decoderGaps(source);
+  const bounds = [maxEdge, thinnestBound(source), skipsPixels ? leastSkippingBound(source) : 0];
+  const decoded = await decodeRepaired(source, Math.max(...bounds));
   // Also when the size stays: only a resize makes iOS redraw HDR pixels into a standard range.
-  return consuming(decoded, () => resize(decoded, settleSize(source, decoded, maxEdge)));
+  return consuming(decoded, () =>
+    resize(decoded, settleSize(source, turnedSize(decoded, turn), maxEdge), turn),
+  );
 }
-
-/** Android's HEIF decoder takes every picture as opaque. */
-export const mayLoseAlpha = (source) => Platform.OS === "android" && source.maskRepairs !== null;
 
 /** The original's alpha as a gray native image of `size`. */
 export const decodeMask = (source, size) =>

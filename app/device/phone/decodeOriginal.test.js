@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { phone } from "../../../testing/fakes/phone";
 import { asSamsungPanorama, insertAt, profileChunk } from "../../../testing/fileParts";
-import { asPremultiplied } from "../../../testing/heifBoxes";
+import { asPremultiplied, brandedAs, withColorCodes } from "../../../testing/heifBoxes";
 import { convertOnPhone, expectNothingLeftBut, outputOf } from "../../../testing/phoneJob";
 import {
   adobeRgbByExif,
@@ -11,6 +11,7 @@ import {
   QUARTER_CENTERS,
   quarters,
   RED,
+  sideways,
   WHITE,
 } from "../../../testing/pictures";
 import { buildProfile } from "../../utils/color/buildProfile";
@@ -50,7 +51,41 @@ test("Adobe RGB that only Exif declares keeps its colors", async () => {
   expect(await colorError(outputOf(item), await colorsAt(tagged, QUARTER_CENTERS))).toBeLessThan(5);
 });
 
-describe("a HEIF's transparency turns white", () => {
+test.each(["png", "gif", "avif"])("thin lines in a large %s all stay visible", async (format) => {
+  const lines = drawn(7200, 64, (x) => (x % 31 === 15 ? [0, 0, 0] : WHITE));
+  const item = await convertOne(await lines.toFormat(format, { effort: 1 }).toBuffer());
+  const row = await sharp(outputOf(item)).greyscale().raw().toBuffer();
+  const lineStarts = [...row.subarray(0, 1600)].filter(
+    (gray, x) => gray < 240 && row[x - 1] >= 240,
+  );
+  expect(lineStarts).toHaveLength(232);
+});
+
+describe("an AVIF", () => {
+  test.each([2, 3, 4, 5, 6, 7, 8])("stored in orientation %i comes out upright", async (turn) => {
+    const item = await convertOne(await sideways(turn, "avif", 2000, 120));
+    expect([item.outputWidth, item.outputHeight]).toEqual([1600, 96]);
+    expect(await colorError(outputOf(item))).toBeLessThan(8);
+  });
+
+  test("in Display P3 keeps its colors", async () => {
+    const item = await convertOne(await quarters().withIccProfile("p3").avif().toBuffer());
+    expect(item.check.profileName).toBe("Display P3");
+    expect(await colorError(outputOf(item))).toBeLessThan(8);
+  });
+
+  test("in PQ gets a bright white", async () => {
+    const diffuseWhite = await drawn(64, 64, () => [148, 148, 148])
+      .avif()
+      .toBuffer();
+    const item = await convertOne(withColorCodes(diffuseWhite, { primaries: 9, transfer: 16 }));
+    const [[shown]] = await colorsAt(outputOf(item), [[0.5, 0.5]]);
+    expect(item.check.profileName).toBe("sRGB");
+    expect(shown).toBeGreaterThan(215);
+  });
+});
+
+describe.each(["heic", "avif"])("transparency in %s turns white", (brand) => {
   const OPACITIES = [255, 128, 64, 0];
   const heifOf = (colorOf) =>
     drawn(1800, 160, (x, y) => {
@@ -70,7 +105,7 @@ describe("a HEIF's transparency turns white", () => {
       async () => asPremultiplied(await heifOf((share) => RED.map((value) => value * share))),
     ],
   ])("with %s colors", async (_, draw) => {
-    const item = await convertOne(await draw());
+    const item = await convertOne(brandedAs(brand, await draw()));
     expect(await colorError(outputOf(item), onWhite)).toBeLessThan(6);
   });
 });

@@ -1,5 +1,6 @@
-import { ImageManipulator } from "expo-image-manipulator";
+import { FlipType, ImageManipulator } from "expo-image-manipulator";
 import { halvingSteps } from "../../utils/conversion/sizing";
+import { turnedSize, turnOf } from "../../utils/source/orientation";
 import { newId } from "../ids";
 import { deleteCachedCopy, writeToCache } from "./cacheFolders";
 import { readBytes } from "./readBytes";
@@ -36,9 +37,13 @@ export async function decodeBytes(bytes, format, edge) {
   }
 }
 
-export function resize(image, target) {
+/** The image at the `target` size, after the turn of an Exif `orientation` if one is given. */
+export function resize(image, target, orientation) {
+  const { isMirrored, degrees } = turnOf(orientation);
   const context = ImageManipulator.manipulate(image);
-  for (const size of halvingSteps(image, target)) context.resize(size);
+  for (const size of halvingSteps(image, turnedSize(target, orientation))) context.resize(size);
+  if (isMirrored) context.flip(FlipType.Horizontal);
+  if (degrees) context.rotate(degrees);
   return render(context);
 }
 

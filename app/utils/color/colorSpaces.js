@@ -72,5 +72,9 @@ const HDR_TRANSFERS = { 16: "pq", 18: "hlg" };
 export const hdrOfCodes = ({ primariesCode, transferCode } = {}) =>
   transferCode in HDR_TRANSFERS ? { transfer: HDR_TRANSFERS[transferCode], primariesCode } : null;
 
-/** The video standards close to sRGB are shown as sRGB by photo viewers, and so here. */
-export const spaceOfPrimariesCode = (code) => ({ 9: BT2020, 12: DISPLAY_P3 })[code] ?? SRGB;
+// The video standards close to sRGB are shown as sRGB by photo viewers, and so here.
+const SPACE_OF_PRIMARIES_CODE = { 9: BT2020, 12: DISPLAY_P3 };
+
+/** The space of an original's stored values, for a decoder that converts nothing. */
+export const storedColorSpace = ({ profile, primariesCode }) =>
+  profile?.space ?? SPACE_OF_PRIMARIES_CODE[primariesCode] ?? SRGB;
