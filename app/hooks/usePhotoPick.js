@@ -24,7 +24,7 @@ async function pickAndConvert() {
 /** Both ways a job starts: the button and the quick action. */
 export default function usePhotoPick() {
   const navigation = useNavigation();
-  const quickActionAt = useRoute().params?.quickActionAt;
+  const opensPicker = useRoute().params?.opensPicker;
   const { run, isBusy } = useAction();
   const choosePhotos = useCallback(() => run(pickAndConvert, PICK_FAILED), [run]);
 
@@ -40,15 +40,21 @@ export default function usePhotoPick() {
   useEffect(
     () =>
       onQuickAction(() => {
+        if (navigation.isFocused()) choosePhotos();
         // By way of a route parameter, so that an editor with unsaved text can ask first.
-        if (!isJobRunning()) navigation.popTo("Home", { quickActionAt: Date.now() });
+        else if (!isJobRunning()) navigation.popTo("Home", { opensPicker: true });
       }),
-    [navigation],
+    [choosePhotos, navigation],
   );
 
+  // Any sooner, iOS would present the picker on a dialog that is about to go, and lose the pick.
   useEffect(() => {
-    if (quickActionAt) choosePhotos();
-  }, [choosePhotos, quickActionAt]);
+    if (!opensPicker) return;
+    return navigation.addListener("transitionEnd", () => {
+      navigation.setParams({ opensPicker: false });
+      choosePhotos();
+    });
+  }, [choosePhotos, navigation, opensPicker]);
 
   return { choosePhotos, isPreparing: isBusy };
 }

@@ -19,6 +19,8 @@ import { BUILT_IN_PRESETS } from "../utils/presets/builtIns";
 
 const QUICK_ACTION = { id: "resize-photos", title: "Resize photos", icon: "resize_photos" };
 const triggerQuickAction = () => act(async () => quickActions.trigger(QUICK_ACTION));
+const finishTransition = () =>
+  act(async () => fireEvent(screen.getByText("Photo Resizer"), "appear"));
 const rememberEmail = () =>
   AsyncStorage.setItem(
     "@photo-resizer/settings",
@@ -132,10 +134,13 @@ describe("the quick action", () => {
     await tap(button("Presets"));
     phone.photosToPick = photos;
     await triggerQuickAction();
+    await finishTransition();
     await screen.findByTestId("results-screen");
     expect(screen.getByText("Job application (≤1 MB, 2000 px)")).toBeOnTheScreen();
     await tap(button("Back"));
+    await finishTransition();
     expect(button("Choose photos")).toBeOnTheScreen();
+    expect(phone.pickerLaunches).toHaveLength(1);
   });
 
   test("does nothing while a job runs", async () => {
@@ -149,14 +154,15 @@ describe("the quick action", () => {
     expect(phone.pickerLaunches).toHaveLength(1);
   });
 
-  test("asks before it leaves an unsaved preset", async () => {
+  test("asks before it leaves an unsaved preset, and waits until the dialog is gone", async () => {
     await launch();
     await tap(button("Presets"));
     await tap(button("New preset"));
     type("Name", "Visa");
     await triggerQuickAction();
-    expect(phone.pickerLaunches).toHaveLength(0);
     await tap(button("Discard"));
+    expect(phone.pickerLaunches).toHaveLength(0);
+    await finishTransition();
     expect(phone.pickerLaunches).toHaveLength(1);
   });
 
