@@ -21,7 +21,7 @@ const { get: getNativeModule } = TurboModuleRegistry;
 jest
   .spyOn(TurboModuleRegistry, "get")
   .mockImplementation((name) =>
-    name === "RNShare" ? phone.hasMultiShare || null : getNativeModule(name),
+    name === "RNShare" ? !phone.isExpoGo || null : getNativeModule(name),
   );
 
 configure({ asyncUtilTimeout: 30000 });

@@ -55,14 +55,17 @@ test("one file is shared under its own name, and no copy is staged", async () =>
 test("a sheet that never reports back leaves sharing and saving usable", async () => {
   phone.sheetsReportBack = false;
   await use("Share selected");
-  expect(sheetNames()).toEqual([NAMES]);
+  await tap(screen.getAllByRole("checkbox")[1]);
+  await use("Share selected");
+  await use("Share selected");
+  expect(sheetNames()).toEqual([NAMES, [NAMES[0]], [NAMES[0]]]);
   await use("Save to Files");
-  expect(screen.getByText("Saved 2 files.")).toBeOnTheScreen();
+  expect(screen.getByText("Saved 1 file.")).toBeOnTheScreen();
 });
 
 describe("in Expo Go", () => {
   beforeEach(async () => {
-    phone.hasMultiShare = false;
+    phone.isExpoGo = true;
     await tap(button("Share selected"));
     await waitFor(() => expect(button("Share next")).toBeEnabled());
   });

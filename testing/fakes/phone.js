@@ -27,7 +27,8 @@ export function resetPhone(platform) {
     isFolderLocal: true,
 
     canShare: true,
-    hasMultiShare: true,
+    // It has neither react-native-share nor the patches.
+    isExpoGo: false,
     sheetsReportBack: true,
     writesUntilFull: Infinity,
     maxImagePixels: Infinity,

@@ -33,7 +33,9 @@ export async function shareAsync(uri, { UTI, mimeType } = {}) {
   const file = fileURLToPath(uri);
   if (!phone.isAndroid) return showSheet([stagedAs(UTI ?? mimeType, file)]);
 
-  if (phone.isSheetOpen) throw new Error("Another share request is being processed now.");
+  if (phone.isSheetOpen && phone.isExpoGo) {
+    throw new Error("Another share request is being processed now.");
+  }
   phone.isSheetOpen = true;
   await showSheet([file]);
   phone.isSheetOpen = false;
@@ -41,7 +43,7 @@ export async function shareAsync(uri, { UTI, mimeType } = {}) {
 
 export default {
   async open({ urls, failOnCancel = true }) {
-    if (!phone.hasMultiShare) throw new Error("'RNShare' could not be found");
+    if (phone.isExpoGo) throw new Error("'RNShare' could not be found");
     await showSheet(urls.map((uri) => fileURLToPath(uri)));
     // The fake user always closes the sheet.
     if (failOnCancel) throw new Error("User did not share");
