@@ -74,8 +74,10 @@ function fieldGroups(root) {
     for (const node of [...element.attributes, ...element.childNodes]) {
       const name = nameOf(node);
       if (isReadField(name)) fields.push([name, textOf(node)]);
-      else if (name === "rdf:RDF" || name === "rdf:Description") waiting.push([node, fields]);
-      else if (node.attributes) waiting.push([node, (groups[groups.length] = [])]);
+      else if (node.nodeType === node.ELEMENT_NODE) {
+        const isWrapper = name === "rdf:RDF" || name === "rdf:Description";
+        waiting.push([node, isWrapper ? fields : (groups[groups.length] = [])]);
+      }
     }
   }
   return groups;

@@ -197,6 +197,12 @@ describe("the checker and the original's description agree on", () => {
     ],
     ["a city before broken XML", xmp(`${CITY}<a:b><c></a:b>`), true, false],
     [
+      "a city after attributes with the names of RDF's elements",
+      xmp(`<a:b rdf:RDF="" rdf:Description=""/>${CITY}`),
+      true,
+      false,
+    ],
+    [
       "the one named place in a long list",
       xmp(
         list(
